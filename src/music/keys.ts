@@ -1,7 +1,7 @@
 import { Note } from 'tonal';
 import {
   formatPitchClass,
-  getRangeCentre,
+  getRangeCenter,
   roundNoteRange,
   SEMITONES_PER_OCTAVE,
   type Accidentals,
@@ -69,11 +69,11 @@ export function spansOctave(range: NoteRange): boolean {
  * puts a one-octave scale inside `range`. The tonic is not moved when `range` is under an octave.
  */
 export function findComfortableKey(range: NoteRange, tessitura: NoteRange): Key {
-  const centreMidi = Math.round(getRangeCentre(tessitura));
+  const centerMidi = Math.round(getRangeCenter(tessitura));
   if (!spansOctave(range)) {
-    return createKey(centreMidi, 'major');
+    return createKey(centerMidi, 'major');
   }
   const { lowMidi, highMidi } = roundNoteRange(range);
-  const tonicMidi = Math.max(lowMidi, Math.min(centreMidi, highMidi - SEMITONES_PER_OCTAVE));
+  const tonicMidi = Math.max(lowMidi, Math.min(centerMidi, highMidi - SEMITONES_PER_OCTAVE));
   return createKey(tonicMidi, 'major');
 }

@@ -55,6 +55,6 @@ export function roundNoteRange(range: NoteRange): NoteRange {
   return { lowMidi: Math.round(range.lowMidi), highMidi: Math.round(range.highMidi) };
 }
 
-export function getRangeCentre(range: NoteRange): number {
+export function getRangeCenter(range: NoteRange): number {
   return (range.lowMidi + range.highMidi) / 2;
 }

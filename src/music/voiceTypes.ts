@@ -1,4 +1,4 @@
-import { getRangeCentre, roundNoteRange, type NoteRange } from './notes';
+import { getRangeCenter, roundNoteRange, type NoteRange } from './notes';
 
 const VOICE_TYPES = [
   { name: 'bass', lowMidi: 40, highMidi: 64 }, // E2-E4
@@ -17,12 +17,12 @@ export type VoiceType = (typeof VOICE_TYPES)[number]['name'];
  */
 export function findClosestVoiceType(range: NoteRange, tessitura: NoteRange | null): VoiceType {
   const { lowMidi, highMidi } = roundNoteRange(range);
-  const centreMidi = getRangeCentre(tessitura ?? range);
+  const centerMidi = getRangeCenter(tessitura ?? range);
   const candidates = VOICE_TYPES.map(type => ({
     name: type.name,
     endDistance: Math.abs(type.lowMidi - lowMidi) + Math.abs(type.highMidi - highMidi),
-    centreDistance: Math.abs(getRangeCentre(type) - centreMidi),
+    centerDistance: Math.abs(getRangeCenter(type) - centerMidi),
   }));
-  candidates.sort((a, b) => a.endDistance - b.endDistance || a.centreDistance - b.centreDistance);
+  candidates.sort((a, b) => a.endDistance - b.endDistance || a.centerDistance - b.centerDistance);
   return candidates[0].name;
 }

@@ -29,3 +29,8 @@ export interface FileExporter {
   /** Copies the files and overwrites none. `fileNames` are the names at the destination. */
   save(paths: string[], mimeType: string): Promise<SaveOutcome>;
 }
+
+/** Holds the WAV file of the current take. */
+export const TAKE_DIRECTORY = 'take';
+/** Holds the copies that are handed to FileExporter: clips, share cards and account archives. */
+export const EXPORT_DIRECTORY = 'export';

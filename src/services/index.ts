@@ -5,7 +5,7 @@ import type { KeyValueStore, TokenStore } from './storage';
 import type { Clock, Haptics, KeepAwake, Lifecycle } from './system';
 
 export type * from './audio';
-export type * from './files';
+export * from './files';
 export type * from './network';
 export type * from './storage';
 export type * from './system';
