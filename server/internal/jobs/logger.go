@@ -1,0 +1,23 @@
+package jobs
+
+import (
+	"fmt"
+	"log/slog"
+	"os"
+)
+
+// asynqLogger adapts slog to asynq.Logger. asynq's info messages describe only its own lifecycle,
+// so they are logged at debug level.
+type asynqLogger struct {
+	logger *slog.Logger
+}
+
+func (l asynqLogger) Debug(arguments ...any) { l.logger.Debug(fmt.Sprint(arguments...)) }
+func (l asynqLogger) Info(arguments ...any)  { l.logger.Debug(fmt.Sprint(arguments...)) }
+func (l asynqLogger) Warn(arguments ...any)  { l.logger.Warn(fmt.Sprint(arguments...)) }
+func (l asynqLogger) Error(arguments ...any) { l.logger.Error(fmt.Sprint(arguments...)) }
+
+func (l asynqLogger) Fatal(arguments ...any) {
+	l.Error(arguments...)
+	os.Exit(1)
+}
