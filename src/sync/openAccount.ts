@@ -1,0 +1,187 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { getSession, getUserId, type Database, type Tables } from '../records/database';
+import { SINGLETON_ID } from '../records/documents';
+import type { SyncState } from '../records/types';
+import type { Services } from '../services';
+import { fetchArchive, shareArchive } from './accountArchive';
+import { createSessionApi, createSignInApi } from './apiClient';
+import { ApiError, hasErrorCode } from './apiError';
+import { findDeleteRequests, findRows } from './runSync';
+import {
+  requeueRejectedRows,
+  storeAccountDeletion,
+  storeSessionExpiry,
+  storeSignIn,
+  storeSignOut,
+} from './sessionChanges';
+import { normalizeCode, normalizeEmail } from './signInRules';
+import { startSyncEngine, type SyncEngine } from './syncEngine';
+import type { Account, AccountState } from './types';
+
+function readAccountState(tables: Tables): Omit<AccountState, 'status'> {
+  const session = getSession(tables);
+  if (!session) {
+    const expiredEmail = tables.expiredSession.get(SINGLETON_ID)?.email ?? null;
+    return { email: null, expiredEmail, lastSyncAt: null, pendingCount: 0, rejectedCount: 0 };
+  }
+  const { userId, email, lastSyncAt } = session;
+  const countRows = (state: SyncState) =>
+    findRows(tables.intakes, userId, state).length + findRows(tables.songs, userId, state).length;
+  return {
+    email,
+    expiredEmail: null,
+    lastSyncAt,
+    pendingCount: countRows('pending') + findDeleteRequests(tables, userId).length,
+    rejectedCount: countRows('rejected'),
+  };
+}
+
+/** Runs a sync engine for as long as `database` holds a session. */
+export function openAccount(database: Database, services: Services) {
+  const { tables, transact } = database;
+  const { apiTransport, tokenStore } = services;
+  const signInApi = createSignInApi(apiTransport);
+  const store = createStore<AccountState>(() => ({ ...readAccountState(tables), status: 'idle' }));
+  /** Keeps the keychain and the stored session in step. */
+  const sessionMutex = new Mutex();
+  let engine: SyncEngine | null = null;
+  let isClosed = false;
+
+  function stopEngine(): void {
+    engine?.stop();
+    engine = null;
+  }
+
+  function restartEngine(): void {
+    stopEngine();
+    const userId = getUserId(tables);
+    store.setState({ status: userId === null ? 'idle' : 'syncing' });
+    if (userId !== null && !isClosed) {
+      engine = startSyncEngine({
+        database,
+        services,
+        userId,
+        onStatus: status => store.setState({ status }),
+        onUnauthorized: () => sessionMutex.runExclusive(() => expireSession(userId)),
+      });
+    }
+  }
+
+  /** A token without a session is never used, so a failure here can wait for the next launch. */
+  function removeToken(): Promise<void> {
+    return tokenStore.remove().catch(() => {});
+  }
+
+  async function expireSession(userId: string): Promise<void> {
+    if (getUserId(tables) === userId) {
+      await transact(transaction => storeSessionExpiry(tables, transaction));
+      await removeToken();
+    }
+  }
+
+  async function signIn(email: string, code: string): Promise<void> {
+    if (getSession(tables)) {
+      throw new Error('Cannot sign in: a session already exists');
+    }
+    const { token, user } = await signInApi.verifyCode({ email, code });
+    await tokenStore.write(token);
+    try {
+      await transact(transaction => storeSignIn(tables, transaction, user));
+    } catch (error) {
+      await removeToken();
+      throw error;
+    }
+  }
+
+  /** Resolves to the token that is left to revoke. */
+  async function endSession(): Promise<string | null> {
+    const token = await tokenStore.read().catch(() => null);
+    await transact(storeSignOut);
+    await removeToken();
+    return token;
+  }
+
+  async function deleteAccount(): Promise<void> {
+    const { userId } = requireEngine();
+    const token = await tokenStore.read();
+    // A running sync would take the 401 that follows the deletion for an expired session.
+    stopEngine();
+    try {
+      await createSessionApi(apiTransport, async () => token ?? '').deleteAccount();
+      await transact(transaction => storeAccountDeletion(tables, transaction, userId));
+      await removeToken();
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthorized')) {
+        await expireSession(userId);
+      }
+      throw error;
+    } finally {
+      restartEngine();
+    }
+  }
+
+  function requireEngine(): SyncEngine {
+    if (!engine) {
+      throw new ApiError('aborted', 'No session is active');
+    }
+    return engine;
+  }
+
+  const account: Account = {
+    store,
+    requestCode: email => signInApi.requestCode({ email: normalizeEmail(email) }),
+    verifyCode: (email, code) =>
+      sessionMutex.runExclusive(() => signIn(normalizeEmail(email), normalizeCode(code))),
+    async syncNow() {
+      const userId = getUserId(tables);
+      if (userId !== null) {
+        await transact(transaction => requeueRejectedRows(tables, transaction, userId));
+        await engine?.sync();
+      }
+    },
+    async downloadData() {
+      const { sync, callApi } = requireEngine();
+      await sync();
+      return shareArchive(await callApi(fetchArchive), services);
+    },
+    async signOut() {
+      const token = await sessionMutex.runExclusive(endSession);
+      if (token !== null) {
+        // The device no longer has the token. If this fails, it expires on the server unused.
+        await createSessionApi(apiTransport, async () => token)
+          .signOut()
+          .catch(() => {});
+      }
+    },
+    deleteAccount: () => sessionMutex.runExclusive(deleteAccount),
+    dismissExpiry: () =>
+      transact(transaction => transaction.remove('expiredSession', SINGLETON_ID)),
+  };
+
+  let knownUserId = getUserId(tables);
+  const unsubscribe = database.subscribe(changes => {
+    store.setState(readAccountState(tables));
+    const isDeleteAll = changes.some(
+      change => change.table === 'deleteRequests' && change.document,
+    );
+    if (isDeleteAll || knownUserId !== getUserId(tables)) {
+      knownUserId = getUserId(tables);
+      restartEngine();
+    }
+  });
+
+  if (knownUserId === null) {
+    // The iOS keychain outlives an uninstall.
+    sessionMutex.runExclusive(removeToken);
+  }
+  restartEngine();
+
+  function close(): void {
+    isClosed = true;
+    unsubscribe();
+    stopEngine();
+  }
+
+  return { account, close };
+}
