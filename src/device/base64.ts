@@ -1,3 +1,7 @@
+// Hermes implements both, but React Native's types omit them.
+declare function atob(text: string): string;
+declare function btoa(binary: string): string;
+
 /** Bytes per String.fromCharCode call. Engines limit the number of arguments of one call. */
 const BLOCK_LENGTH = 8192;
 

@@ -1,0 +1,14 @@
+// Must be first: it installs crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createDeviceServices } from './src/device/createDeviceServices';
+
+const services = createDeviceServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
