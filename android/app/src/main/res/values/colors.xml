@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#FFA028</color>
+    <color name="background">#12100D</color>
+</resources>
