@@ -44,6 +44,8 @@ export interface Session {
   userId: string;
   email: string;
   lastSyncAt: string | null;
+  /** Account deletion was requested and its outcome is unknown. A 401 then means that it succeeded. */
+  isDeletionUnconfirmed: boolean;
 }
 
 /** A Delete all that the server has not confirmed yet. */
@@ -150,6 +152,7 @@ const VALIDATORS: Record<TableName, Validator> = {
     userId: isText,
     email: isText,
     lastSyncAt: allowNull(isTimestamp),
+    isDeletionUnconfirmed: isBoolean,
   }),
   expiredSession: createValidator({ email: isText }),
   cursors: createValidator({ since: isText }),

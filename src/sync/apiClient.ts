@@ -1,6 +1,6 @@
 import axios, { AxiosError, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import type { Collection } from '../records/rows';
-import type { ApiTransport } from '../services';
+import type { ApiTransport, TokenStore } from '../services';
 import type { components } from './api.generated';
 import { ApiError } from './apiError';
 
@@ -65,6 +65,15 @@ export function createSignInApi(transport: ApiTransport) {
       return session;
     },
   };
+}
+
+/** A missing token, as after a restore from a backup, counts as a 401. */
+export async function requireToken(tokenStore: TokenStore): Promise<string> {
+  const token = await tokenStore.read();
+  if (token === null) {
+    throw new ApiError('unauthorized', 'The keychain holds no session token');
+  }
+  return token;
 }
 
 export type SessionApi = ReturnType<typeof createSessionApi>;

@@ -5,15 +5,16 @@ import { SINGLETON_ID } from '../records/documents';
 import type { SyncState } from '../records/types';
 import type { Services } from '../services';
 import { fetchArchive, shareArchive } from './accountArchive';
-import { createSessionApi, createSignInApi } from './apiClient';
+import { createSessionApi, createSignInApi, requireToken } from './apiClient';
 import { ApiError, hasErrorCode } from './apiError';
-import { findDeleteRequests, findRows } from './runSync';
+import { findDeleteRequests, findRows } from './queries';
 import {
   requeueRejectedRows,
   storeAccountDeletion,
   storeSessionExpiry,
   storeSignIn,
   storeSignOut,
+  updateSession,
 } from './sessionChanges';
 import { normalizeCode, normalizeEmail } from './signInRules';
 import { startSyncEngine, type SyncEngine } from './syncEngine';
@@ -103,29 +104,29 @@ export function openAccount(database: Database, services: Services) {
   }
 
   async function deleteAccount(): Promise<void> {
-    const { userId } = requireEngine();
-    const token = await tokenStore.read();
-    // A running sync would take the 401 that follows the deletion for an expired session.
+    const session = getSession(tables);
+    if (!session) {
+      throw new Error('Cannot delete the account: no session exists');
+    }
+    const setUnconfirmed = (isDeletionUnconfirmed: boolean) =>
+      transact(transaction => updateSession(tables, transaction, { isDeletionUnconfirmed }));
+
+    // A running sync would get a 401 after the deletion, and report an expired session.
     stopEngine();
     try {
-      await createSessionApi(apiTransport, async () => token ?? '').deleteAccount();
-      await transact(transaction => storeAccountDeletion(tables, transaction, userId));
+      await setUnconfirmed(true);
+      await createSessionApi(apiTransport, () => requireToken(tokenStore)).deleteAccount();
+      await transact(transaction => storeAccountDeletion(tables, transaction, session.userId));
       await removeToken();
     } catch (error) {
       if (hasErrorCode(error, 'unauthorized')) {
-        await expireSession(userId);
+        await setUnconfirmed(session.isDeletionUnconfirmed);
+        await expireSession(session.userId);
       }
       throw error;
     } finally {
       restartEngine();
     }
-  }
-
-  function requireEngine(): SyncEngine {
-    if (!engine) {
-      throw new ApiError('aborted', 'No session is active');
-    }
-    return engine;
   }
 
   const account: Account = {
@@ -141,7 +142,10 @@ export function openAccount(database: Database, services: Services) {
       }
     },
     async downloadData() {
-      const { sync, callApi } = requireEngine();
+      if (!engine) {
+        throw new ApiError('aborted', 'Cannot download data: no session is active');
+      }
+      const { sync, callApi } = engine;
       await sync();
       return shareArchive(await callApi(fetchArchive), services);
     },

@@ -1,5 +1,4 @@
-import { getSession, type Database, type Tables, type Transaction } from '../records/database';
-import { SINGLETON_ID, type DeleteRequest } from '../records/documents';
+import type { Database, Transaction } from '../records/database';
 import {
   COLLECTIONS,
   compareTimestamps,
@@ -7,11 +6,12 @@ import {
   type Collection,
   type Row,
 } from '../records/rows';
-import type { SyncState } from '../records/types';
 import type { Clock } from '../services';
 import type { ApiRow, SessionApi } from './apiClient';
 import { ApiError } from './apiError';
 import { convertFromApiRow, convertToApiRow } from './apiRows';
+import { findDeleteRequests, findRows, getCursorId } from './queries';
+import { updateSession } from './sessionChanges';
 
 export interface SyncContext {
   database: Database;
@@ -30,24 +30,6 @@ const REJECTION_STATUSES = [400, 413, 422];
  * total cost linear in the number of rows.
  */
 const MAX_PUSH_BATCH_COUNT = 10;
-
-export function getCursorId(userId: string, collection: Collection): string {
-  return `${userId}/${collection}`;
-}
-
-export function findRows(table: ReadonlyMap<string, Row>, userId: string, state: SyncState): Row[] {
-  const rows: Row[] = [];
-  table.forEach(row => {
-    if (row.userId === userId && row.syncState === state) {
-      rows.push(row);
-    }
-  });
-  return rows;
-}
-
-export function findDeleteRequests(tables: Tables, userId: string): DeleteRequest[] {
-  return [...tables.deleteRequests.values()].filter(request => request.userId === userId);
-}
 
 /** The check is inside the transaction, because an abort can come while it waits for its turn. */
 function storeUnlessAborted(
@@ -162,11 +144,10 @@ export async function runSync(context: SyncContext): Promise<void> {
   for (const collection of COLLECTIONS) {
     await pushRows(context, collection);
   }
-  await storeUnlessAborted(context, transaction => {
-    const session = getSession(context.database.tables);
-    if (session) {
-      const lastSyncAt = formatTimestamp(context.clock.now());
-      transaction.put('session', SINGLETON_ID, { ...session, lastSyncAt });
-    }
-  });
+  await storeUnlessAborted(context, transaction =>
+    updateSession(context.database.tables, transaction, {
+      lastSyncAt: formatTimestamp(context.clock.now()),
+      isDeletionUnconfirmed: false,
+    }),
+  );
 }

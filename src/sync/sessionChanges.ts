@@ -1,8 +1,8 @@
 // What each account event changes in local storage.
 import { getSession, type Tables, type Transaction } from '../records/database';
-import { SINGLETON_ID } from '../records/documents';
+import { SINGLETON_ID, type Session } from '../records/documents';
 import { COLLECTIONS, createOwnership, isTombstone } from '../records/rows';
-import { findDeleteRequests, findRows, getCursorId } from './runSync';
+import { findDeleteRequests, findRows, getCursorId } from './queries';
 
 /** One transaction, so that no request can precede the assignment of the anonymous rows. */
 export function storeSignIn(
@@ -14,6 +14,7 @@ export function storeSignIn(
     userId: user.id,
     email: user.email,
     lastSyncAt: null,
+    isDeletionUnconfirmed: false,
   });
   transaction.remove('expiredSession', SINGLETON_ID);
   for (const collection of COLLECTIONS) {
@@ -25,16 +26,28 @@ export function storeSignIn(
   }
 }
 
+export function updateSession(tables: Tables, transaction: Transaction, changes: Partial<Session>) {
+  const session = getSession(tables);
+  if (session) {
+    transaction.put('session', SINGLETON_ID, { ...session, ...changes });
+  }
+}
+
 export function storeSignOut(transaction: Transaction): void {
   transaction.remove('session', SINGLETON_ID);
 }
 
 export function storeSessionExpiry(tables: Tables, transaction: Transaction): void {
   const session = getSession(tables);
-  if (session) {
-    storeSignOut(transaction);
-    transaction.put('expiredSession', SINGLETON_ID, { email: session.email });
+  if (!session) {
+    return;
   }
+  if (session.isDeletionUnconfirmed) {
+    storeAccountDeletion(tables, transaction, session.userId);
+  } else {
+    storeSignOut(transaction);
+  }
+  transaction.put('expiredSession', SINGLETON_ID, { email: session.email });
 }
 
 export function storeAccountDeletion(tables: Tables, transaction: Transaction, userId: string) {

@@ -1,7 +1,7 @@
 import type { Change, Database } from '../records/database';
 import type { Services, Unsubscribe } from '../services';
-import { createSessionApi, type SessionApi } from './apiClient';
-import { ApiError, hasErrorCode } from './apiError';
+import { createSessionApi, requireToken, type SessionApi } from './apiClient';
+import { hasErrorCode } from './apiError';
 import { subscribeToChanges } from './liveUpdates';
 import { runSync } from './runSync';
 import { createSyncScheduler } from './syncScheduler';
@@ -16,7 +16,6 @@ interface SyncEngineOptions {
 }
 
 export interface SyncEngine {
-  userId: string;
   /** Syncs even when the device reports no connection, since that report can be wrong. */
   sync(): Promise<void>;
   /** Runs `operation` with the session's API, handling a 401 as a sync does. `stop` aborts it. */
@@ -40,10 +39,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   let unsubscribeFromChanges: Unsubscribe | null = null;
 
   async function getToken(): Promise<string> {
-    token ??= await tokenStore.read();
-    if (token === null) {
-      throw new ApiError('unauthorized', 'The keychain holds no session token');
-    }
+    token ??= await requireToken(tokenStore);
     return token;
   }
 
@@ -107,7 +103,6 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   ];
 
   return {
-    userId,
     sync: scheduler.requestSync,
     callApi: operation => callApi(engineController.signal, operation),
     stop() {
