@@ -1,0 +1,124 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { hasAnyFigure } from '../../analysis/summarizeTake';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { reportFailedWrite } from '../../components/reportFailedWrite';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { showSuccessToast } from '../../components/Toast';
+import { useExclusiveAction } from '../../components/useExclusiveAction';
+import { commonText } from '../../i18n/common';
+import { resultText } from '../../i18n/result';
+import { useAppModel, useTakeState } from '../../model/hooks';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/useGoBack';
+import { spacing } from '../../theme';
+import { IntakeChart } from './IntakeChart';
+import { InvalidStepsCard } from './InvalidStepsCard';
+import { PracticeNotice, ResultActions, ShareButton } from './ResultActions';
+import { TagEditor } from './TagEditor';
+import { TraceCard } from './TraceCard';
+
+/** The result of the take that has just ended. Every way of leaving it saves, except Discard. */
+export function ResultScreen({ navigation }: RootScreenProps<'Result'>) {
+  const { take } = useAppModel();
+  const goBack = useGoBack();
+  const result = useTakeState(state => state.result);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const saveAndLeave = useExclusiveAction(async (action: NavigationAction) => {
+    const openResult = take.store.getState().result;
+    if (await reportFailedWrite(take.save(), resultText.saveFailed)) {
+      if (openResult && !openResult.isClosed && hasAnyFigure(openResult.draft)) {
+        showSuccessToast(resultText.saved);
+      }
+      navigation.dispatch(action);
+    }
+  });
+  usePreventRemove(true, ({ data }) => saveAndLeave.run(data.action));
+
+  if (!result) {
+    return null;
+  }
+  const { draft } = result;
+  const hasFigures = hasAnyFigure(draft);
+  const retry = () => navigation.navigate('Intake', { mode: 'retry' });
+
+  async function discard() {
+    if (await reportFailedWrite(take.discard(), resultText.discardFailed)) {
+      goBack();
+    }
+  }
+
+  return (
+    <Screen
+      title={resultText.title}
+      leading="back"
+      trailing={hasFigures && <ShareButton intake={draft} />}
+      hasFooterDivider
+      footer={
+        <>
+          <Row gap={spacing.gap}>
+            <Button
+              label={resultText.discard}
+              variant="dangerText"
+              onPress={hasFigures ? () => setIsConfirmingDiscard(true) : discard}
+              style={styles.discard}
+            />
+            {hasFigures ? (
+              <Button
+                label={commonText.save}
+                icon="check"
+                onPress={goBack}
+                style={styles.primary}
+              />
+            ) : (
+              <Button
+                label={resultText.retry}
+                icon="rotate-ccw"
+                isDisabled={!result.canRetry}
+                onPress={retry}
+                style={styles.primary}
+              />
+            )}
+          </Row>
+          <PracticeNotice />
+        </>
+      }
+    >
+      {result.hasStorageFailed && hasFigures && (
+        <Notice icon="circle-alert" tone="danger" {...resultText.saveFailed} />
+      )}
+      <InvalidStepsCard
+        result={result}
+        onRetry={retry}
+        onNewTake={() => navigation.isFocused() && navigation.replace('Ready')}
+      />
+      {hasFigures && <IntakeChart intake={draft} />}
+      <TraceCard trace={result.trace} />
+      {hasFigures && (
+        <>
+          <TagEditor tag={draft.tag} onChange={take.setTag} />
+          <ResultActions intake={draft} hasAudio={result.hasAudio} />
+        </>
+      )}
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        title={resultText.discardTitle}
+        message={resultText.discardMessage}
+        confirmLabel={resultText.confirmDiscard}
+        cancelLabel={resultText.keep}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onConfirm={discard}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  discard: { paddingHorizontal: spacing.gap },
+  primary: { flex: 1 },
+});
