@@ -15,7 +15,7 @@ const keyName = string().matches(/^[A-G][#b]? (major|minor)$/);
 const email = string()
   .required()
   .max(254)
-  .matches(/^\s*[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d.-]+\s*$/i);
+  .matches(/^\s*[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+\s*$/i);
 
 function createTextSchema(maxLength: number) {
   return string()

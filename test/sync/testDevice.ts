@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { bindToConnectivity } from '../../dev/fakes/apiTransport';
 import { createFakeConnectivity } from '../../dev/fakes/connectivity';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
@@ -29,7 +30,9 @@ export function closeDevices(): void {
 export async function launchDevice(backend: Backend) {
   const connectivity = createFakeConnectivity();
   const apiTransport = bindToConnectivity(backend.transport, connectivity);
-  const services = createFakeServices({ connectivity, apiTransport });
+  const queuedIds: string[] = [];
+  const createId = () => queuedIds.shift() ?? randomUUID();
+  const services = createFakeServices({ connectivity, apiTransport, createId });
 
   const device = {
     services,
@@ -39,10 +42,12 @@ export async function launchDevice(backend: Backend) {
     getSongs: () => device.records.store.getState().songs,
     getTags: () => device.getIntakes().map(intake => intake.tag),
     setConnected: connectivity.setConnected,
+    /** The next row gets `id` instead of a random one. */
+    queueId: (id: string) => queuedIds.push(id),
 
     /** Resolves to the intake's id. */
     async saveIntake(tag: string | null = null): Promise<string> {
-      const draft = buildIntakeDraft({ tag, createdAt: new Date(Date.now()).toISOString() });
+      const draft = buildIntakeDraft({ id: createId(), tag, createdAt: new Date().toISOString() });
       await device.records.commitDraft(draft);
       return draft.id;
     },
