@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { SAMPLE_RATE_HZ } from '../analysis/steps';
+import { FRAME_RATE_HZ } from '../analysis/frames';
 import type { TracePoint } from '../analysis/summaryTypes';
 import { convertHzToMidi, type NoteRange } from '../music/notes';
 
 export const MIN_LEVEL_DB = -70;
 
-const FRAME_DURATION_S = 512 / SAMPLE_RATE_HZ;
+const FRAME_DURATION_S = 1 / FRAME_RATE_HZ;
 /** The weight of a new frame in the displayed pitch, which then settles in about 80 ms. */
 const PITCH_SMOOTHING = 0.3;
 /** A larger jump between frames is a new note, which is shown at once. */
