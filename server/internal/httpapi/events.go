@@ -7,7 +7,6 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/gorilla/websocket"
 
-	"ambitus/server/internal/api"
 	"ambitus/server/internal/events"
 )
 
@@ -25,7 +24,7 @@ func (h *Handlers) StreamEvents(c *gin.Context) {
 				abortWithError(c, reason)
 				return
 			}
-			abortWithError(c, newResponseError(status, api.ErrorCodeInvalidRequest, "request must be a same-origin WebSocket handshake"))
+			abortWithError(c, newInvalidRequest("", "request must be a same-origin WebSocket handshake"))
 		},
 	}
 	// The upgrader writes its response directly to the connection. This sets the logged status.

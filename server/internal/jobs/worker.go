@@ -37,7 +37,7 @@ type Worker struct {
 
 // StartWorker starts a Worker. It succeeds while Redis is down, and works once Redis is back.
 func StartWorker(redisClient *redis.Client, queueName string, purgeInterval time.Duration, handlers Handlers, logger *slog.Logger) (*Worker, error) {
-	scheduler := asynq.NewSchedulerFromRedisClient(redisClient, &asynq.SchedulerOpts{Logger: asynqLogger{logger}})
+	scheduler := asynq.NewScheduler(getSchedulerConnection(redisClient.Options()), &asynq.SchedulerOpts{Logger: asynqLogger{logger}})
 	purge := asynq.NewTask(taskPurge, nil, asynq.Queue(queueName), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
 	if _, err := scheduler.Register("@every "+purgeInterval.String(), purge); err != nil {
 		return nil, fmt.Errorf("schedule purge: %w", err)
@@ -72,6 +72,18 @@ func StartWorker(redisClient *redis.Client, queueName string, purgeInterval time
 func (w *Worker) Stop() {
 	w.scheduler.Shutdown()
 	w.server.Shutdown()
+}
+
+// getSchedulerConnection gives the scheduler its own client, because Shutdown always closes it.
+func getSchedulerConnection(options *redis.Options) asynq.RedisClientOpt {
+	return asynq.RedisClientOpt{
+		Network:   options.Network,
+		Addr:      options.Addr,
+		Username:  options.Username,
+		Password:  options.Password,
+		DB:        options.DB,
+		TLSConfig: options.TLSConfig,
+	}
 }
 
 func (h Handlers) runExport(ctx context.Context, exportID uuid.UUID) error {
