@@ -21,6 +21,7 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="false">
+      <!-- Edge-to-edge, adjustResize only reports the keyboard; KeyboardAvoidingView makes room. -->
       <activity
         android:name=".MainActivity"
         android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"

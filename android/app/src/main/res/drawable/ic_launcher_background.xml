@@ -2,5 +2,5 @@
     <gradient
         android:angle="270"
         android:startColor="#3A2818"
-        android:endColor="@color/background" />
+        android:endColor="#1E1A15" />
 </shape>
