@@ -23,6 +23,8 @@ export interface AccountServerOptions {
   exportDirectory: string;
   /** Further settings from docs/server.md. */
   env?: Record<string, string>;
+  /** Stops the server when it aborts, also during start-up. */
+  signal?: AbortSignal;
   onLogLine(line: string): void;
 }
 
@@ -86,6 +88,7 @@ export async function startAccountServer(options: AccountServerOptions): Promise
       ...options.env,
     },
   });
+  options.signal?.addEventListener('abort', () => child.kill());
   let lastLogLine = '';
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', line => {
@@ -107,7 +110,9 @@ export async function startAccountServer(options: AccountServerOptions): Promise
     url,
     exited,
     async stop() {
-      child.kill('SIGTERM');
+      if (!child.killed) {
+        child.kill();
+      }
       await exited;
     },
   };

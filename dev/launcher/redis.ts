@@ -1,17 +1,19 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
+import { createClient } from '@redis/client';
 import { describeError, SetupError } from './SetupError';
 
 export const REDIS_URL = process.env.REDIS_URL ?? 'redis://localhost:6379/0';
 
-async function runCommand(...args: string[]): Promise<string[]> {
-  const { stdout } = await promisify(execFile)('redis-cli', ['-e', '-u', REDIS_URL, ...args]);
-  return stdout.split('\n').filter(Boolean);
+function connectToRedis() {
+  // Each failure also rejects the call that it affects.
+  return createClient({ url: REDIS_URL, socket: { reconnectStrategy: false } })
+    .on('error', () => {})
+    .connect();
 }
 
 export async function checkRedis(): Promise<void> {
   try {
-    await runCommand('PING');
+    const client = await connectToRedis();
+    await client.ping().finally(() => client.destroy());
   } catch (error) {
     throw new SetupError(
       `Redis at ${new URL(REDIS_URL).host} is not usable (${describeError(error)}). ` +
@@ -23,9 +25,15 @@ export async function checkRedis(): Promise<void> {
 /** Removes the keys and the job queue of the server that used `databaseName`. */
 export async function removeRedisKeys(databaseName: string): Promise<void> {
   const namespace = `ambitus:${databaseName}`;
-  const keys = await runCommand('--scan', '--pattern', `*${namespace}*`);
-  if (keys.length > 0) {
-    await runCommand('DEL', ...keys);
+  const client = await connectToRedis();
+  try {
+    for await (const keys of client.scanIterator({ MATCH: `*${namespace}*`, COUNT: 1000 })) {
+      if (keys.length > 0) {
+        await client.del(keys);
+      }
+    }
+    await client.sRem('asynq:queues', namespace);
+  } finally {
+    client.destroy();
   }
-  await runCommand('SREM', 'asynq:queues', namespace);
 }
