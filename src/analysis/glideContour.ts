@@ -12,7 +12,7 @@ const EDGE_FRAMES = convertSecondsToFrames(0.15);
 const MIN_CONTINUATION_FRAMES = convertSecondsToFrames(1.2);
 
 /** After a leap down it must also glide this far, which vocal fry does not. */
-const MIN_CONTINUATION_SEMITONES = 3;
+const MIN_CONTINUATION_SEMITONES = 2;
 
 /** Consecutive runs with no leap between them. */
 interface Section {

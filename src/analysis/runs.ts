@@ -11,7 +11,7 @@ const MAX_GAP_FRAMES = convertSecondsToFrames(0.07);
 
 /** The largest move from one frame to the next within a run, and what each gap frame adds to it. */
 const MAX_STEP_SEMITONES = 1.5;
-const MAX_STEP_SEMITONES_PER_GAP_FRAME = 0.4;
+const MAX_STEP_SEMITONES_PER_GAP_FRAME = 0.8;
 
 /** A knock rings at a pitch, but loses this much level in each third of its length. */
 const MIN_KNOCK_DECAY_DB = 4;

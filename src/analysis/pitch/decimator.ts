@@ -11,8 +11,8 @@ export const DECIMATED_HOP_SIZE = HOP_SIZE / DECIMATION_FACTOR;
 const LOW_PASS_HZ = 2300;
 /** The two sections of a fourth-order Butterworth filter. */
 const LOW_PASS_Q_FACTORS = [0.5412, 1.3066];
-/** Removes DC offset and weakens rumble below the lowest pitch. */
-const HIGH_PASS_HZ = 50;
+/** Removes DC offset, and weakens hum, rumble and subharmonics. Low voices repeat all the same. */
+const HIGH_PASS_HZ = 100;
 /** Keeps the filter state out of the slow denormal range during digital silence. */
 const DENORMAL_GUARD = 1e-6;
 

@@ -1,7 +1,5 @@
-import { isInPitchRange, MAX_CANDIDATE_COUNT, type Candidates } from './yin';
-
-/** A frame is voiced at a YIN confidence of 0.85 or more. */
-const MAX_VOICED_APERIODICITY = 1 - 0.85;
+import { MAX_CANDIDATE_COUNT, type Candidates } from './candidates';
+import { isInPitchRange } from './yin';
 
 /** The cost of moving one octave between adjacent frames, in the units of a candidate's cost. */
 const COST_PER_OCTAVE_JUMP = 4;
@@ -43,9 +41,7 @@ export function createPitchPath(frameCapacity: number): PitchPath {
       }
     }
     const node = current.frameIndex * MAX_CANDIDATE_COUNT + slot;
-    const isVoiced =
-      candidates.aperiodicities[slot] <= MAX_VOICED_APERIODICITY && isInPitchRange(f0Hz);
-    nodeF0sHz[node] = isVoiced ? f0Hz : 0;
+    nodeF0sHz[node] = candidates.isConfident && isInPitchRange(f0Hz) ? f0Hz : 0;
     previousNodes[node] = previousNode;
     current.octaves[slot] = octave;
     current.pathCosts[slot] = pathCost + candidates.costs[slot];
