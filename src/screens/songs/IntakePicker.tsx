@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Icon } from '../../components/Icon';
+import { Row, RowFill } from '../../components/Row';
+import { Touchable } from '../../components/Touchable';
+import { commonText } from '../../i18n/common';
+import { formatDayAndTime, spellOutAccidentals } from '../../i18n/format';
+import { songsText } from '../../i18n/songs';
+import { useNow, useSettings } from '../../model/hooks';
+import { formatNoteRange } from '../../music/notes';
+import type { IntakeDraft } from '../../records/types';
+import { colors, fonts, radii, sizes, spacing } from '../../theme';
+import { getIntakeVoice } from './intakeVoice';
+
+interface IntakePickerProps {
+  /** Each must have a range. */
+  intakes: IntakeDraft[];
+  selectedIntake: IntakeDraft;
+  onSelect(id: string): void;
+}
+
+function useIntakeText(intake: IntakeDraft) {
+  const { a4Hz, accidentals } = useSettings();
+  const nowMs = useNow();
+  const voice = getIntakeVoice(intake, a4Hz);
+  return {
+    range: voice ? formatNoteRange(voice.range, accidentals) : '',
+    time: formatDayAndTime(intake.createdAt, nowMs),
+  };
+}
+
+interface IntakeOptionProps {
+  intake: IntakeDraft;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function IntakeOption({ intake, isSelected, onPress }: IntakeOptionProps) {
+  const { range, time } = useIntakeText(intake);
+  const detail = intake.tag === null ? time : `${time} · ${intake.tag}`;
+  return (
+    <Touchable
+      label={`${spellOutAccidentals(range)}, ${detail}`}
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selectedOption]}
+    >
+      <RowFill>
+        <AppText variant="title" color={isSelected ? 'accent' : 'text'}>
+          {range}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {detail}
+        </AppText>
+      </RowFill>
+      {isSelected && <Icon name="check" />}
+    </Touchable>
+  );
+}
+
+/** Names the intake that songs are fitted to, and offers the others. */
+export function IntakePicker({ intakes, selectedIntake, onSelect }: IntakePickerProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { range, time } = useIntakeText(selectedIntake);
+  const close = () => setIsOpen(false);
+
+  function select(id: string) {
+    onSelect(id);
+    close();
+  }
+
+  return (
+    <Row style={styles.summary}>
+      <RowFill>
+        <AppText variant="label" style={styles.summaryText}>
+          {songsText.forRange}
+          <AppText variant="label">{range}</AppText>
+          {` · ${time}`}
+        </AppText>
+      </RowFill>
+      {intakes.length > 1 && (
+        <Button
+          label={songsText.change}
+          accessibleLabel={songsText.changeIntake}
+          variant="text"
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      <Dialog
+        isVisible={isOpen}
+        title={songsText.chooseIntake}
+        isScrollable={false}
+        onClose={close}
+        actions={<Button label={commonText.cancel} variant="text" onPress={close} />}
+      >
+        <FlatList
+          role="radiogroup"
+          aria-label={songsText.chooseIntake}
+          data={intakes}
+          keyExtractor={intake => intake.id}
+          renderItem={({ item }) => (
+            <IntakeOption
+              intake={item}
+              isSelected={item.id === selectedIntake.id}
+              onPress={() => select(item.id)}
+            />
+          )}
+          style={styles.list}
+        />
+      </Dialog>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.chip,
+    paddingHorizontal: spacing.tight,
+  },
+  summaryText: { fontFamily: fonts.regular },
+  // Half a row shows at the bottom, as the sign that the list scrolls.
+  list: { maxHeight: 6.5 * sizes.row, marginHorizontal: -spacing.chip },
+  option: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.chip,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.chip,
+    borderRadius: radii.tile,
+  },
+  selectedOption: { backgroundColor: colors.accentFill },
+});
