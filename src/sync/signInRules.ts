@@ -1,4 +1,7 @@
 export const CODE_LENGTH = 6;
+export const MAX_EMAIL_LENGTH = 254;
+/** As on the server: one ASCII address whose domain has a dot. */
+export const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/i;
 
 /** Letter case and outer spaces make no second account. */
 export function normalizeEmail(email: string): string {
