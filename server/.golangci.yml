@@ -37,6 +37,10 @@ linters:
     rules:
       - path: _test\.go
         linters: [gosec]
+      # The benchmark picks rows at random, and starts the server and pgbench.
+      - path: cmd/ambitus-bench/
+        linters: [gosec]
+        text: G404|G204
 
 formatters:
   enable:

@@ -93,8 +93,8 @@ func (d *deployment) launchInstance(overrides variables) *instance {
 	ctx, cancel := context.WithCancel(context.WithoutCancel(d.t.Context()))
 	var group sync.WaitGroup
 	group.Go(func() {
+		defer func() { _ = listener.Close() }()
 		assert.NoError(d.t, app.Run(ctx, settings, listener, logger))
-		_ = listener.Close()
 	})
 	server.stop = func() {
 		cancel()

@@ -39,7 +39,7 @@ FROM users WHERE id = ? FOR NO KEY UPDATE`
 // first, so their transactions commit one at a time.
 func Lock(tx *gorm.DB, userID uuid.UUID) (SyncState, error) {
 	var state SyncState
-	result := tx.Raw(LockSQL, userID).Find(&state)
+	result := tx.Raw(LockSQL, userID.String()).Find(&state)
 	if result.Error != nil {
 		return SyncState{}, fmt.Errorf("lock user: %w", result.Error)
 	}

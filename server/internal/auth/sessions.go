@@ -69,7 +69,7 @@ const FindSessionSQL = `SELECT id, user_id, expires_at FROM sessions WHERE id = 
 // failure is a different error, because clients sign out on ErrInvalidSession.
 func (s *Sessions) FindActive(ctx context.Context, sessionID uuid.UUID) (Session, error) {
 	var session Session
-	result := s.db.WithContext(ctx).Raw(FindSessionSQL, sessionID).Find(&session)
+	result := s.db.WithContext(ctx).Raw(FindSessionSQL, sessionID.String()).Find(&session)
 	if result.Error != nil {
 		return Session{}, fmt.Errorf("find session: %w", result.Error)
 	}

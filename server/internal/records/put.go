@@ -20,7 +20,8 @@ func (e *RowLimitError) Error() string {
 	return fmt.Sprintf("an account holds at most %d %s", e.limit, e.unit)
 }
 
-// The statements of Put are exported so that the benchmark gives pgbench the same ones.
+// The statements of Put are exported so that the benchmark gives pgbench the same ones. Their ids
+// are passed as strings, because pgx encodes a uuid.UUID only after a failed binary attempt.
 const (
 	FindSQL = `
 SELECT id, created_at, updated_at, changed_at, content
@@ -49,7 +50,7 @@ func (s *Store) Put(ctx context.Context, userID uuid.UUID, collection Collection
 			return err
 		}
 		var existing Record
-		result := tx.Raw(FindSQL, userID, collection, incoming.ID).Find(&existing)
+		result := tx.Raw(FindSQL, userID.String(), collection, incoming.ID.String()).Find(&existing)
 		if result.Error != nil {
 			return result.Error
 		}
@@ -67,7 +68,7 @@ func (s *Store) Put(ctx context.Context, userID uuid.UUID, collection Collection
 		incoming.ChangedAt = getNextChangeTime(state)
 		winner, isStored = incoming, true
 		return tx.Exec(UpsertSQL,
-			userID, collection, incoming.ID, incoming.CreatedAt, incoming.UpdatedAt,
+			userID.String(), collection, incoming.ID.String(), incoming.CreatedAt, incoming.UpdatedAt,
 			state.DatabaseTime, incoming.ChangedAt, incoming.Content, liveDelta, totalDelta,
 		).Error
 	})

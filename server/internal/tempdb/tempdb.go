@@ -10,6 +10,7 @@ import (
 	"fmt"
 	"net/url"
 	"os"
+	"slices"
 	"strings"
 
 	"github.com/jackc/pgx/v5"
@@ -71,20 +72,12 @@ func (d *Database) GetServerEnvironment(signingSecret, exportDirectory string) m
 	}
 }
 
-// ListRedisKeys returns the keys that servers on this database created.
-func (d *Database) ListRedisKeys(ctx context.Context) ([]string, error) {
-	var keys []string
-	iterator := d.Redis.Scan(ctx, 0, "*"+d.Name+"*", 1000).Iterator()
-	for iterator.Next(ctx) {
-		keys = append(keys, iterator.Val())
-	}
-	return keys, iterator.Err()
-}
-
 // Drop removes the database and its Redis keys, even if ctx is done.
 func (d *Database) Drop(ctx context.Context) error {
 	ctx = context.WithoutCancel(ctx)
-	keys, err := d.ListRedisKeys(ctx)
+	iterator := d.Redis.Scan(ctx, 0, "*"+d.Name+"*", 1000).Iterator()
+	keys := slices.Collect(iterator.Vals(ctx))
+	err := iterator.Err()
 	if len(keys) > 0 {
 		err = errors.Join(err, d.Redis.Del(ctx, keys...).Err())
 	}
