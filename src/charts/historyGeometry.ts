@@ -1,4 +1,5 @@
 import { formatCents } from '../i18n/format';
+import { SEMITONES_PER_OCTAVE, type NoteRange } from '../music/notes';
 import { listFigureValues, type HistoryFigure, type HistoryPoint } from './historyPoints';
 import { buildLinePath, createScale, joinPaths, type Point, type Size } from './paths';
 import { createPitchAxis } from './pitchAxis';
@@ -15,6 +16,7 @@ export const METRIC_FIGURES: Record<HistoryMetric, HistoryFigure[]> = {
 const PLOT_INSET = 9;
 const MIN_DOT_DISTANCE = 12;
 const BAR_WIDTH = 7;
+const MAX_EXTENSION_SEMITONES = 4;
 const CENTS_AXIS_STEP = 10;
 
 export interface SeriesGeometry {
@@ -43,11 +45,21 @@ function createCentsAxis(maxCents: number, height: number) {
   return { getY, marks };
 }
 
+/** Includes a C just outside `range`, whose grid line then bounds the nearer series. */
+function extendToGrid({ lowMidi, highMidi }: NoteRange): NoteRange {
+  const lowC = Math.floor(lowMidi / SEMITONES_PER_OCTAVE) * SEMITONES_PER_OCTAVE;
+  const highC = Math.ceil(highMidi / SEMITONES_PER_OCTAVE) * SEMITONES_PER_OCTAVE;
+  return {
+    lowMidi: lowMidi - lowC <= MAX_EXTENSION_SEMITONES ? lowC : lowMidi,
+    highMidi: highC - highMidi <= MAX_EXTENSION_SEMITONES ? highC : highMidi,
+  };
+}
+
 function createAxis(metric: HistoryMetric, values: number[], height: number) {
   if (metric === 'accuracy') {
     return createCentsAxis(Math.max(...values), height);
   }
-  const range = { lowMidi: Math.min(...values), highMidi: Math.max(...values) };
+  const range = extendToGrid({ lowMidi: Math.min(...values), highMidi: Math.max(...values) });
   const axis = createPitchAxis(range, height - PLOT_INSET);
   const offset = PLOT_INSET / 2;
   return {

@@ -1,5 +1,12 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { formatCount, formatDay, formatInteger, formatTime, spellOutAccidentals } from './format';
+import {
+  formatCount,
+  formatDay,
+  formatInteger,
+  formatSigned,
+  formatTime,
+  spellOutAccidentals,
+} from './format';
 
 /** The words for a fall and for a rise of a figure. */
 export type DirectionWords = readonly [fall: string, rise: string];
@@ -40,7 +47,8 @@ export const compareText = {
     timbre: ['darker', 'brighter'],
   } satisfies Record<string, DirectionWords>,
 
-  unitNote: '1 st is a semitone, or 100 cents (¢).',
+  unitNote:
+    '1 st is a semitone, or 100 cents (¢). The cents under a note say how sharp or flat it was.',
   variationNote: 'A semitone or two from one take to the next is ordinary.',
   convertedTitle: (a4Hz: number) => `Notes are shown at A4 = ${a4Hz} Hz`,
   convertedMessage: (earlierA4Hz: number, laterA4Hz: number) =>
@@ -50,6 +58,13 @@ export const compareText = {
   missingMessage: 'One of the two was deleted, here or on another device.',
   backToHistory: 'Back to History',
 } as const;
+
+/** As `formatSigned`, with thousands grouped: "+1,230". */
+export function formatDelta(delta: number): string {
+  return Number.isInteger(delta)
+    ? `${delta < 0 ? '−' : '+'}${formatInteger(Math.abs(delta))}`
+    : formatSigned(delta);
+}
 
 /** The headings of the two columns: their days or, on one day, their times. */
 export function formatColumnHeadings(earlierTime: string, laterTime: string, nowMs: number) {

@@ -29,9 +29,9 @@ function describeRow({ label, earlier, later, change }: ComparisonRow): string {
     label,
     `${compareText.earlier}: ${describeCell(earlier)}`,
     `${compareText.later}: ${describeCell(later)}`,
-    change && `${compareText.change}: ${describeCell(change)}`,
+    typeof change === 'string' ? change : `${compareText.change}: ${describeCell(change)}`,
   ];
-  return spellOutUnits(sentences.filter(Boolean).join('. '));
+  return spellOutUnits(sentences.join('. '));
 }
 
 interface CellViewProps {
@@ -42,15 +42,14 @@ interface CellViewProps {
 }
 
 function CellView({ cell, color = 'text', align, style }: CellViewProps) {
-  const detail = cell ? cell.detail : compareText.notMeasured;
   return (
     <View style={style}>
       <AppText variant="label" color={cell ? color : 'textSecondary'} align={align}>
         {cell?.value ?? MISSING_FIGURE}
       </AppText>
-      {detail !== undefined && (
+      {cell?.detail !== undefined && (
         <AppText variant="detail" color="textSecondary" align={align}>
-          {detail}
+          {cell.detail}
         </AppText>
       )}
     </View>
@@ -65,12 +64,18 @@ function FourColumnRow({ label, earlier, later, change }: ComparisonRow) {
       </AppText>
       <CellView cell={earlier} style={styles.valueColumn} />
       <CellView cell={later} style={styles.valueColumn} />
-      <CellView
-        cell={change ?? { value: MISSING_FIGURE }}
-        color={TREND_COLORS[change?.trend ?? 'same']}
-        align="right"
-        style={styles.changeColumn}
-      />
+      {typeof change === 'string' ? (
+        <AppText variant="detail" color="textSecondary" align="right" style={styles.changeColumn}>
+          {change}
+        </AppText>
+      ) : (
+        <CellView
+          cell={change}
+          color={TREND_COLORS[change.trend]}
+          align="right"
+          style={styles.changeColumn}
+        />
+      )}
     </Row>
   );
 }
@@ -83,7 +88,11 @@ function StackedRow({ label, earlier, later, change }: ComparisonRow) {
         <AppText variant="detail" color="textSecondary">
           {label}
         </AppText>
-        {change && (
+        {typeof change === 'string' ? (
+          <AppText variant="detail" color="textSecondary">
+            {change}
+          </AppText>
+        ) : (
           <AppText variant="label" color={TREND_COLORS[change.trend]}>
             {describeCell(change)}
           </AppText>

@@ -1,4 +1,5 @@
-import { compareText, type DirectionWords } from '../../i18n/compare';
+import { compareText, formatDelta, type DirectionWords } from '../../i18n/compare';
+import { describeMissingKey } from '../../i18n/figures';
 import { formatCents, formatKeyName, formatSigned } from '../../i18n/format';
 import { resultText, timbreText } from '../../i18n/result';
 import { formatNote, type Accidentals } from '../../music/notes';
@@ -14,18 +15,19 @@ export interface Change extends Cell {
   trend: 'better' | 'changed' | 'same';
 }
 
-/** A cell is null when its figure was not measured, and `change` when either cell is. */
+/** A cell is null when its figure was not measured; `change` is then the reason. */
 export interface ComparisonRow {
   label: string;
   earlier: Cell | null;
   later: Cell | null;
-  change: Change | null;
+  change: Change | string;
 }
 
 /** How one figure is read from an intake, shown and compared. */
 interface RowDefinition<Value> {
   label: string;
   getValue(intake: IntakeDraft): Value | null;
+  describeMissing(intake: IntakeDraft): string;
   formatValue(value: Value): Cell;
   compareValues(earlier: Value, later: Value): Change;
 }
@@ -36,11 +38,15 @@ const NO_CHANGE: Change = { value: compareText.same, trend: 'same' };
 function createRow<Value>(comparison: Comparison, row: RowDefinition<Value>): ComparisonRow {
   const earlier = row.getValue(comparison.earlier);
   const later = row.getValue(comparison.later);
+  const incompleteIntake = earlier === null ? comparison.earlier : comparison.later;
   return {
     label: row.label,
     earlier: earlier === null ? null : row.formatValue(earlier),
     later: later === null ? null : row.formatValue(later),
-    change: earlier === null || later === null ? null : row.compareValues(earlier, later),
+    change:
+      earlier === null || later === null
+        ? row.describeMissing(incompleteIntake)
+        : row.compareValues(earlier, later),
   };
 }
 
@@ -48,13 +54,14 @@ function describeDelta(delta: number, unit: string, [fall, rise]: DirectionWords
   if (delta === 0) {
     return NO_CHANGE;
   }
-  return { value: formatSigned(delta) + unit, detail: delta < 0 ? fall : rise, trend: 'changed' };
+  return { value: formatDelta(delta) + unit, detail: delta < 0 ? fall : rise, trend: 'changed' };
 }
 
 function defineNoteRow(end: 'highest' | 'lowest', accidentals: Accidentals): RowDefinition<number> {
   return {
     label: compareText[end],
     getValue: intake => intake[`${end}Midi`],
+    describeMissing: () => resultText.needsGlides,
     formatValue(midi) {
       const { noteMidi, offsetCents } = splitPitch(midi);
       return {
@@ -79,6 +86,7 @@ function defineDeviationRow(figure: 'accuracy' | 'stability'): RowDefinition<num
   return {
     label: resultText[figure],
     getValue: intake => intake[`${figure}Cents`],
+    describeMissing: () => resultText.needsVowel,
     formatValue: cents => ({ value: formatCents(cents) }),
     compareValues(earlierCents, laterCents) {
       const delta = getDisplayedDelta(earlierCents, laterCents);
@@ -91,6 +99,7 @@ function defineDeviationRow(figure: 'accuracy' | 'stability'): RowDefinition<num
 const VIBRATO_ROW: RowDefinition<Pick<IntakeDraft, 'vibratoRateHz' | 'vibratoExtentCents'>> = {
   label: resultText.vibrato,
   getValue: intake => (intake.validSteps.includes('vowel') ? intake : null),
+  describeMissing: () => resultText.needsVowel,
   formatValue: ({ vibratoRateHz, vibratoExtentCents }) =>
     vibratoRateHz === null || vibratoExtentCents === null
       ? { value: compareText.noVibrato }
@@ -117,6 +126,7 @@ const TIMBRE_ROW: RowDefinition<{ name: string; centroidHz: number }> = {
     timbreLabel === null || centroidHz === null
       ? null
       : { name: timbreText[timbreLabel], centroidHz },
+  describeMissing: () => resultText.needsSinging,
   formatValue: ({ name, centroidHz }) => ({ value: name, detail: resultText.centroid(centroidHz) }),
   compareValues(earlier, later) {
     const delta = getDisplayedDelta(earlier.centroidHz, later.centroidHz);
@@ -128,6 +138,7 @@ function defineKeyRow(accidentals: Accidentals): RowDefinition<string> {
   return {
     label: compareText.key,
     getValue: ({ comfortableKey }) => comfortableKey && formatKeyName(comfortableKey, accidentals),
+    describeMissing: describeMissingKey,
     formatValue: keyName => ({ value: keyName }),
     compareValues: (earlier, later) =>
       earlier === later ? NO_CHANGE : { value: compareText.different, trend: 'changed' },

@@ -62,6 +62,13 @@ export function IntakeList(props: IntakeListProps) {
     }
   }, [mode]);
 
+  const changeSwipe = useCallback((id: string, isSwiped: boolean) => {
+    if (isSwiped) {
+      setSwipedId(id);
+    } else {
+      setSwipedId(currentId => (currentId === id ? null : currentId));
+    }
+  }, []);
   const openIntake = useCallback(
     (intakeId: string) => {
       setSwipedId(null);
@@ -108,7 +115,7 @@ export function IntakeList(props: IntakeListProps) {
           isSwiped={intake.id === swipedId}
           onOpen={openIntake}
           onToggle={toggleSelection}
-          onSwipe={setSwipedId}
+          onSwipeChange={changeSwipe}
           onDelete={requestDelete}
         />
       )}

@@ -30,11 +30,12 @@ interface IntakeRowProps {
   isSwiped: boolean;
   onOpen(id: string): void;
   onToggle(id: string): void;
-  onSwipe(id: string): void;
+  onSwipeChange(id: string, isSwiped: boolean): void;
   onDelete(intake: Intake): void;
 }
 
-function RowCard({ intake, mode, isSelected, onOpen, onToggle, onDelete }: IntakeRowProps) {
+function RowCard(props: IntakeRowProps) {
+  const { intake, mode, isSelected, isSwiped, onOpen, onToggle, onDelete } = props;
   const text = useIntakeText(intake);
   if (mode === 'edit') {
     return (
@@ -66,7 +67,8 @@ function RowCard({ intake, mode, isSelected, onOpen, onToggle, onDelete }: Intak
   return (
     <TouchableCard
       label={text.label}
-      onPress={() => onOpen(intake.id)}
+      // Neither the end of a swipe nor the tap that closes the row opens the intake.
+      onPress={() => !isSwiped && onOpen(intake.id)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onDelete(intake)}
       style={styles.row}
@@ -78,12 +80,12 @@ function RowCard({ intake, mode, isSelected, onOpen, onToggle, onDelete }: Intak
 }
 
 function SwipeableRow(props: IntakeRowProps) {
-  const { intake, mode, isSwiped, onSwipe, onDelete } = props;
+  const { intake, mode, isSwiped, onSwipeChange, onDelete } = props;
   return (
     <SwipeToDelete
       isEnabled={mode === 'browse'}
       isSwiped={isSwiped}
-      onSwipe={() => onSwipe(intake.id)}
+      onSwipeChange={isNowSwiped => onSwipeChange(intake.id, isNowSwiped)}
       onDelete={() => onDelete(intake)}
     >
       <RowCard {...props} />

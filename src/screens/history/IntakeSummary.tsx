@@ -82,5 +82,5 @@ export function IntakeSummary({ text }: { text: ReturnType<typeof useIntakeText>
 
 const styles = StyleSheet.create({
   summary: { gap: 2 },
-  title: { minHeight: 27, columnGap: 10, rowGap: spacing.tight },
+  title: { minHeight: 27, alignContent: 'center', columnGap: 10, rowGap: spacing.tight },
 });

@@ -33,13 +33,14 @@ interface SwipeToDeleteProps {
   isEnabled: boolean;
   /** The row closes when this turns false, so that a list has one open row at most. */
   isSwiped: boolean;
-  onSwipe(): void;
+  /** Called with true when a drag starts, and with false once the row has closed. */
+  onSwipeChange(isSwiped: boolean): void;
   onDelete(): void;
   children: ReactNode;
 }
 
 export function SwipeToDelete(props: SwipeToDeleteProps) {
-  const { isEnabled, isSwiped, onSwipe, onDelete, children } = props;
+  const { isEnabled, isSwiped, onSwipeChange, onDelete, children } = props;
   const swipeableRef = useRef<SwipeableMethods>(null);
   const wasSwipedRef = useRef(false);
 
@@ -60,7 +61,8 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
       enabled={isEnabled}
       overshootRight={false}
       renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={onSwipe}
+      onSwipeableOpenStartDrag={() => onSwipeChange(true)}
+      onSwipeableClose={() => onSwipeChange(false)}
     >
       {children}
     </Swipeable>

@@ -26,7 +26,7 @@ const METRIC_OPTIONS = (['range', 'accuracy'] as const).map(value => ({
   value,
   label: historyText.metrics[value],
 }));
-const MIN_PLOT_HEIGHT = 140;
+const MIN_PLOT_HEIGHT = 150;
 const SHORT_PLOT_HEIGHT = 112;
 const PLOT_ASPECT_RATIO = 2.8;
 

@@ -6,5 +6,8 @@ export function filterByTag<T extends { tag: string | null }>(intakes: T[], tag:
     return intakes;
   }
   const tagKey = getTagKey(tag);
-  return intakes.filter(intake => intake.tag !== null && getTagKey(intake.tag) === tagKey);
+  // Normalising text is slow on Hermes, so each spelling is normalised once.
+  const spellings = [...new Set(intakes.map(intake => intake.tag))];
+  const matches = new Set(spellings.filter(other => other !== null && getTagKey(other) === tagKey));
+  return intakes.filter(intake => matches.has(intake.tag));
 }
