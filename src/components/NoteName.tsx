@@ -6,7 +6,7 @@ import { colors, fonts, OCTAVE_SCALE, radii, useLayout } from '../theme';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
-const ACCIDENTAL_SCALE = 0.7;
+const ACCIDENTAL_SCALE = 0.85;
 export const NOTE_LINE_HEIGHT_SCALE = 1.15;
 
 /** A large note name with an amber octave digit. At this size it does not scale with the text. */

@@ -14,7 +14,13 @@ export function Row({ gap = spacing.chip, isSpread, isWrapping, style, ...viewPr
   return (
     <View
       {...viewProps}
-      style={[styles.row, { gap }, isSpread && styles.spread, isWrapping && styles.wrapping, style]}
+      style={[
+        styles.row,
+        { rowGap: gap, columnGap: gap },
+        isSpread && styles.spread,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
     />
   );
 }

@@ -15,9 +15,9 @@ export function Touchable({ label, role = 'button', style, ...pressableProps }: 
       role={role}
       aria-label={label}
       style={({ pressed }) => [
-        style,
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
+        style,
       ]}
     />
   );

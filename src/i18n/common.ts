@@ -17,7 +17,7 @@ export const commonText = {
     Settings: 'Settings',
     Account: 'Account',
   },
-  drawerNote: 'Your voice never leaves this phone.',
+  drawerNote: 'Audio is never uploaded.',
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your saved intakes are safe.',

@@ -41,7 +41,8 @@ export const resultText = {
   describeTraceWithoutRange: 'Your pitch through the take. No notes were counted for the range.',
 
   partlyValidTitle: 'Part of the take needs another go',
-  nothingValidTitle: 'Nothing could be measured',
+  nothingValidTitle: 'Nothing to measure',
+  nothingValidMessage: 'No step held enough singing, so there is nothing to save.',
   retry: 'Retry',
   retryHint: (seconds: number) => `Retry records only these steps: ${seconds} seconds.`,
   retryUnavailable: 'The recording is no longer open, so these steps cannot be added to it.',
@@ -101,7 +102,7 @@ export const voiceTypeText: Record<VoiceType, string> = {
 };
 
 export const invalidReasonText: Record<InvalidReason, string> = {
-  tooQuiet: 'Too quiet. Sing out, or bring the phone closer.',
+  tooQuiet: 'Too quiet. Sing out, or come closer.',
   tooShort: 'Too short. Keep singing until the step ends.',
   tooNoisy: 'Too noisy to follow your voice. Find a quieter spot.',
   clipped: 'Too loud, so the sound was clipped. Hold the phone further away.',

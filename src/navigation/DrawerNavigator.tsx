@@ -1,6 +1,7 @@
 import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { StyleSheet } from 'react-native';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { useSessionExpiryToast } from '../screens/account/useSessionExpiryToast';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -16,6 +17,7 @@ function renderMenu(props: DrawerContentComponentProps) {
 }
 
 export function DrawerNavigator() {
+  useSessionExpiryToast();
   return (
     <Drawer.Navigator
       drawerContent={renderMenu}

@@ -157,7 +157,7 @@ export function RangeCard(props: ChartPartProps) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.chip },
-  legend: { columnGap: spacing.card },
+  legend: { columnGap: spacing.card, rowGap: spacing.tight },
   figures: { alignItems: 'stretch', columnGap: 0 },
   figure: { minHeight: sizes.touchTarget, maxWidth: '100%', gap: 2 },
   ownLine: { width: '100%' },

@@ -24,10 +24,14 @@ function Action({ icon, label, onPress, isDisabled }: ActionProps) {
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.action, isLargeText ? styles.listedAction : styles.columnAction]}
+      style={[
+        styles.action,
+        isLargeText ? styles.listedAction : styles.columnAction,
+        isDisabled && styles.legible,
+      ]}
     >
-      <Icon name={icon} size={24} color={isDisabled ? 'text' : 'accent'} />
-      <AppText variant="label" align="center">
+      <Icon name={icon} size={24} color={isDisabled ? 'textSecondary' : 'accent'} />
+      <AppText variant="label" color={isDisabled ? 'textSecondary' : 'text'} align="center">
         {label}
       </AppText>
     </Touchable>
@@ -45,7 +49,7 @@ export function ResultActions({ intake, hasAudio }: { intake: IntakeDraft; hasAu
         onPress={() => navigation.navigate('ShareCard', { intake })}
       />
       <Action
-        icon="file-headphone"
+        icon={hasAudio ? 'file-headphone' : 'volume-off'}
         label={hasAudio ? resultText.exportClips : resultText.audioNotKept}
         isDisabled={!hasAudio}
         onPress={() => navigation.navigate('Export')}
@@ -80,7 +84,7 @@ export function PracticeNotice() {
       maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       style={styles.notice}
     >
-      {commonText.practiceNotice}
+      {commonText.practiceNotice.replace('. ', '.\n')}
     </AppText>
   );
 }
@@ -89,7 +93,9 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.chip },
   row: { flexDirection: 'row' },
   action: { minHeight: sizes.touchTarget, alignItems: 'center', paddingVertical: spacing.chip },
+  // The label of the disabled action is information, so it keeps its contrast.
+  legible: { opacity: 1 },
   columnAction: { flex: 1, gap: 6 },
   listedAction: { flexDirection: 'row', gap: spacing.gap, paddingHorizontal: spacing.gap },
-  notice: { alignSelf: 'center', maxWidth: 270, fontSize: 12, lineHeight: 16 },
+  notice: { fontSize: 12, lineHeight: 16 },
 });

@@ -17,7 +17,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/useGoBack';
 import { spacing } from '../../theme';
 import { IntakeChart } from './IntakeChart';
-import { InvalidStepsCard } from './InvalidStepsCard';
+import { NothingValidCard, PartlyValidCard } from './InvalidStepsCard';
 import { PracticeNotice, ResultActions, ShareButton } from './ResultActions';
 import { TagEditor } from './TagEditor';
 import { TraceCard } from './TraceCard';
@@ -46,6 +46,7 @@ export function ResultScreen({ navigation }: RootScreenProps<'Result'>) {
   const { draft } = result;
   const hasFigures = hasAnyFigure(draft);
   const retry = () => navigation.navigate('Intake', { mode: 'retry' });
+  const startNewTake = () => navigation.isFocused() && navigation.replace('Ready');
 
   async function discard() {
     if (await reportFailedWrite(take.discard(), resultText.discardFailed)) {
@@ -89,21 +90,19 @@ export function ResultScreen({ navigation }: RootScreenProps<'Result'>) {
         </>
       }
     >
-      {result.hasStorageFailed && hasFigures && (
-        <Notice icon="circle-alert" tone="danger" {...resultText.saveFailed} />
-      )}
-      <InvalidStepsCard
-        result={result}
-        onRetry={retry}
-        onNewTake={() => navigation.isFocused() && navigation.replace('Ready')}
-      />
-      {hasFigures && <IntakeChart intake={draft} />}
-      <TraceCard trace={result.trace} />
-      {hasFigures && (
+      {hasFigures ? (
         <>
+          {result.hasStorageFailed && (
+            <Notice icon="circle-alert" tone="danger" {...resultText.saveFailed} />
+          )}
+          <PartlyValidCard result={result} onRetry={retry} onNewTake={startNewTake} />
+          <IntakeChart intake={draft} />
+          <TraceCard trace={result.trace} />
           <TagEditor tag={draft.tag} onChange={take.setTag} />
           <ResultActions intake={draft} hasAudio={result.hasAudio} />
         </>
+      ) : (
+        <NothingValidCard result={result} onNewTake={startNewTake} />
       )}
       <ConfirmDialog
         isVisible={isConfirmingDiscard}
