@@ -1,3 +1,5 @@
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { SCREEN_SIZES } from './dev/preview/screenSizes';
 import { CHROMIUM_ARGS, findChromium } from './test/support/browser/chromium';
@@ -24,7 +26,8 @@ process.env.AMBITUS_RUN_ID ??= String(process.pid);
 
 export default defineConfig<ProjectOptions>({
   globalSetup: './test/support/browser/globalSetup.ts',
-  outputDir: `build/playwright/${process.env.AMBITUS_RUN_ID}`,
+  // Metro watches the project, and exits if a directory disappears as it starts watching it.
+  outputDir: path.join(tmpdir(), `ambitus-playwright-${process.env.AMBITUS_RUN_ID}`),
   preserveOutput: 'failures-only',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),

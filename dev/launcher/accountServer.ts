@@ -1,6 +1,5 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -37,15 +36,12 @@ export interface AccountServer {
 
 /** Go leaves an up-to-date binary alone, so a repeated call is quick. */
 export async function buildAccountServer(signal?: AbortSignal): Promise<void> {
-  await mkdir(SERVER_BUILD_DIRECTORY, { recursive: true });
   try {
     await promisify(execFile)(
       'go',
       ['build', '-buildvcs=false', '-o', BINARY_PATH, './cmd/ambitus-server'],
       {
         cwd: SOURCE_DIRECTORY,
-        // Go then replaces the binary by a rename, which is safe while another run executes it.
-        env: { ...process.env, GOTMPDIR: SERVER_BUILD_DIRECTORY },
         signal,
       },
     );

@@ -124,9 +124,12 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, stopAll);
 }
 
-runAll().catch(error => {
+// An unhandled rejection arrives here too. The child processes must not outlive a crash.
+process.on('uncaughtException', error => {
   console.error(error);
   process.exitCode = 1;
   // The signal also reaches concurrently, which stops Metro.
   process.kill(process.pid, 'SIGTERM');
 });
+
+runAll();

@@ -11,10 +11,10 @@ const SOURCES: { value: AudioSource; label: string }[] = [
   { value: 'file', label: 'WAV file' },
 ];
 
-/** The tenor is the generated singer's default voice. */
+/** The baritone is the generated singer's default voice. */
 const VOICES: { label: string; value: Partial<SampleTakeOptions> }[] = [
   { label: 'Bass', value: { lowMidi: 40, highMidi: 63, vowelMidi: 50.12, phraseMidi: 45 } },
-  { label: 'Tenor', value: {} },
+  { label: 'Baritone', value: {} },
   { label: 'Alto', value: { lowMidi: 53, highMidi: 76, vowelMidi: 63.91, phraseMidi: 58 } },
   { label: 'Soprano', value: { lowMidi: 60, highMidi: 84, vowelMidi: 69.05, phraseMidi: 65 } },
 ];

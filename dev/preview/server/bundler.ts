@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import { get, type IncomingMessage } from 'node:http';
 import path from 'node:path';
+import { finished } from 'node:stream/promises';
 import { loadConfig, mergeConfig, runServer, type Reporter } from 'metro';
 import { closeServer, getServerUrl, LOOPBACK_HOST } from '../../launcher/network';
 
@@ -33,10 +36,11 @@ export async function startBundler(mode: BundlerMode): Promise<Bundler> {
   return {
     bundleUrl,
     async build() {
-      const response = await fetch(bundleUrl);
-      await response.arrayBuffer();
-      if (!response.ok) {
-        throw new Error(`Metro answered the preview's bundle request with status ${response.status}`);
+      // `fetch` gives up after five minutes, which a first build on a busy machine can exceed.
+      const [response] = (await once(get(bundleUrl), 'response')) as [IncomingMessage];
+      await finished(response.resume());
+      if (response.statusCode !== 200) {
+        throw new Error(`Metro answered the bundle request with status ${response.statusCode}`);
       }
     },
     stop: () => closeServer(httpServer),
