@@ -8,7 +8,8 @@ const LAYERS = [
   ['analysis'],
   ['services'],
   ['take', 'records', 'sync'],
-  ['theme', 'i18n', 'model', 'components', 'charts', 'export', 'screens', 'navigation'],
+  ['theme', 'i18n', 'model', 'components', 'charts', 'export', 'navigation'],
+  ['screens'],
 ];
 const PURE_DIRECTORIES = ['music', 'analysis'];
 
@@ -115,6 +116,11 @@ module.exports = [
   ...LAYERS.flatMap((directories, layerIndex) =>
     directories.map(directory => createLayerConfig(directory, layerIndex)),
   ),
+  {
+    // The navigators register the screens.
+    files: ['src/navigation/*Navigator.tsx'],
+    rules: restrictImports(DEVICE_BAN, TOOLING_BAN),
+  },
   {
     files: ['src/theme/**'],
     rules: { 'no-restricted-syntax': ['error', WEB_PLATFORM_BAN] },
