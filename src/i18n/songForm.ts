@@ -42,7 +42,7 @@ export const songFormText = {
   octaveDown: 'Show lower keys',
   octaveUp: 'Show higher keys',
   pianoHint: 'C4 is middle C',
-  melodySpan: (semitones: number) => `The melody spans ${formatCount(semitones, 'semitone')}`,
+  melodySpan: (semitones: number) => `Spans ${formatCount(semitones, 'semitone')}`,
 
   errors: {
     missingTitle: 'Enter the song’s title.',

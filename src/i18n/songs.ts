@@ -10,6 +10,8 @@ import type { SongFit } from '../music/songFit';
 import type { SongContent } from '../records/types';
 import { formatCount, formatInteger, formatSigned } from './format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const songsText = {
   title: 'Songs',
   newSong: 'New song',
@@ -42,11 +44,11 @@ export const songsText = {
   },
   seeSuggestions: 'See suggestions',
   noIntake: {
-    title: 'Measure your range first',
+    title: 'No range yet',
     message: 'After one forty-second intake, you see which songs fit and in which key.',
   },
   noRange: {
-    title: 'This result has no range',
+    title: 'No range this time',
     message: 'Songs need your lowest and highest note, so both slides must be measured.',
   },
   otherIntakeUsed: 'Songs are matched to the saved intake below instead.',
@@ -56,7 +58,7 @@ export const songsText = {
     message: 'No title or artist in this list matches. Check the spelling, or try one word.',
   },
   noSuggestion: {
-    title: 'No suggestion fits yet',
+    title: 'No suggestion fits',
     message: (rangeSemitones: number, narrowestSemitones: number) =>
       `This range spans ${formatCount(rangeSemitones, 'semitone')}, and the narrowest song here needs ${narrowestSemitones}. A warmed-up voice often reaches further.`,
   },
@@ -125,14 +127,17 @@ export function describeAdvice(
   accidentals: Accidentals,
 ): string {
   const formatShiftedKey = (shift: number) =>
-    formatKey(transposeKey(parseKey(song.originalKey), shift), accidentals);
+    formatKey(transposeKey(parseKey(song.originalKey), shift), accidentals).replace(
+      ' ',
+      NO_BREAK_SPACE,
+    );
   const statusKey = formatShiftedKey(fit.shift);
   const condition = `Fits if transposed by ${formatSigned(fit.shift)}`;
 
   /** "an octave lower, in A♭ major (+3)". */
   function describeTransposition({ keyShift, octaveShift }: Transposition): string {
     const octave = octaveShift === 0 ? '' : `${describeOctaveShift(octaveShift)}, `;
-    const keyChange = keyShift === 0 ? '' : ` (${formatSigned(keyShift)})`;
+    const keyChange = keyShift === 0 ? '' : `${NO_BREAK_SPACE}(${formatSigned(keyShift)})`;
     return `${octave}in ${formatShiftedKey(keyShift)}${keyChange}`;
   }
 
@@ -149,7 +154,7 @@ export function describeAdvice(
       return `${lead} Easier ${describeTransposition(advice.transposition)}.`;
     }
     case 'otherOctave':
-      return `It fits ${describeTransposition(advice.transposition)}.`;
+      return `Sing it ${describeTransposition(advice.transposition)}, and it fits.`;
     case 'nearFit':
       return `Try it in ${statusKey}. The lowest note is 1 semitone below your range.`;
     case 'tooWide':

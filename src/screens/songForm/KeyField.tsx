@@ -109,7 +109,7 @@ export function KeyField() {
       <Dialog
         isVisible={isOpen}
         title={songFormText.key}
-        message={key ? valueText : songFormText.errors.missingKey}
+        message={valueText}
         onClose={close}
         actions={<Button label={songFormText.done} onPress={close} />}
       >

@@ -90,7 +90,7 @@ export function MelodyCard() {
       <PianoInput
         lowMidi={lowMidi}
         highMidi={highMidi}
-        focusedMidi={targetField === 'melodyLow' ? lowMidi : highMidi}
+        selectedMidi={targetField === 'melodyLow' ? lowMidi : highMidi}
         onPress={setTargetNote}
       />
     </Card>

@@ -23,8 +23,8 @@ const MIDDLE_C_MIDI = 60;
 interface PianoInputProps {
   lowMidi: number | null;
   highMidi: number | null;
-  /** The note to scroll into view. */
-  focusedMidi: number | null;
+  /** The value of the field that a press sets. The piano scrolls to it. */
+  selectedMidi: number | null;
   onPress(midi: number): void;
 }
 
@@ -43,7 +43,7 @@ function getCaption(lowMidi: number | null, highMidi: number | null): string {
 }
 
 /** A scrolling piano keyboard inside a Card, with the melody's notes marked. */
-export function PianoInput({ lowMidi, highMidi, focusedMidi, onPress }: PianoInputProps) {
+export function PianoInput({ lowMidi, highMidi, selectedMidi, onPress }: PianoInputProps) {
   const { accidentals } = useSettings();
   const visibleWidth = useLayout().cardContentWidth;
   const isAnimated = !useReducedMotion();
@@ -70,10 +70,10 @@ export function PianoInput({ lowMidi, highMidi, focusedMidi, onPress }: PianoInp
   );
 
   useEffect(() => {
-    if (focusedMidi !== null) {
-      revealNote(focusedMidi, isAnimated);
+    if (selectedMidi !== null) {
+      revealNote(selectedMidi, isAnimated);
     }
-  }, [focusedMidi, isAnimated, revealNote]);
+  }, [selectedMidi, isAnimated, revealNote]);
 
   return (
     <View>
@@ -86,7 +86,7 @@ export function PianoInput({ lowMidi, highMidi, focusedMidi, onPress }: PianoInp
         onScroll={event => {
           scrollX.current = event.nativeEvent.contentOffset.x;
         }}
-        onContentSizeChange={() => revealNote(focusedMidi ?? MIDDLE_C_MIDI, false)}
+        onContentSizeChange={() => revealNote(selectedMidi ?? MIDDLE_C_MIDI, false)}
         style={styles.scrollView}
       >
         <View role="radiogroup" aria-label={songFormText.piano} style={PIANO_SIZE}>
@@ -95,6 +95,7 @@ export function PianoInput({ lowMidi, highMidi, focusedMidi, onPress }: PianoInp
               key={key.midi}
               pianoKey={key}
               state={getKeyState(key.midi, lowMidi, highMidi)}
+              isSelected={key.midi === selectedMidi}
               accidentals={accidentals}
               onPress={onPress}
             />

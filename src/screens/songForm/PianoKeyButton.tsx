@@ -13,6 +13,8 @@ export type PianoKeyState = 'outside' | 'inside' | 'end';
 interface PianoKeyButtonProps {
   pianoKey: PianoKey;
   state: PianoKeyState;
+  /** Whether the key is the value of the field that a press sets. */
+  isSelected: boolean;
   accidentals: Accidentals;
   onPress(midi: number): void;
 }
@@ -31,6 +33,7 @@ const BLACK_KEY_FILLS = {
 export const PianoKeyButton = memo(function PianoKeyButtonContent({
   pianoKey,
   state,
+  isSelected,
   accidentals,
   onPress,
 }: PianoKeyButtonProps) {
@@ -42,7 +45,7 @@ export const PianoKeyButton = memo(function PianoKeyButtonContent({
     <Touchable
       label={describeNote(midi, accidentals)}
       role="radio"
-      aria-checked={state === 'end'}
+      aria-checked={isSelected}
       onPress={() => onPress(midi)}
       style={[
         styles.touchArea,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -14,13 +13,6 @@ import { formatNoteRange } from '../../music/notes';
 import type { IntakeDraft } from '../../records/types';
 import { colors, fonts, radii, sizes, spacing } from '../../theme';
 import { getIntakeVoice } from './intakeVoice';
-
-interface IntakePickerProps {
-  /** Each must have a range. */
-  intakes: IntakeDraft[];
-  selectedIntake: IntakeDraft;
-  onSelect(id: string): void;
-}
 
 function useIntakeText(intake: IntakeDraft) {
   const { a4Hz, accidentals } = useSettings();
@@ -62,17 +54,62 @@ function IntakeOption({ intake, isSelected, onPress }: IntakeOptionProps) {
   );
 }
 
-/** Names the intake that songs are fitted to, and offers the others. */
-export function IntakePicker({ intakes, selectedIntake, onSelect }: IntakePickerProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { range, time } = useIntakeText(selectedIntake);
-  const close = () => setIsOpen(false);
+interface IntakePickerProps {
+  isVisible: boolean;
+  /** Each must have a range. */
+  intakes: IntakeDraft[];
+  selectedId?: string;
+  onSelect(id: string): void;
+  onClose(): void;
+}
 
+/** Render it outside the song list, or its own list would count as nested in that one. */
+export function IntakePicker({
+  isVisible,
+  intakes,
+  selectedId,
+  onSelect,
+  onClose,
+}: IntakePickerProps) {
   function select(id: string) {
     onSelect(id);
-    close();
+    onClose();
   }
 
+  return (
+    <Dialog
+      isVisible={isVisible}
+      title={songsText.chooseIntake}
+      isScrollable={false}
+      onClose={onClose}
+      actions={<Button label={commonText.cancel} variant="text" onPress={onClose} />}
+    >
+      <FlatList
+        role="radiogroup"
+        aria-label={songsText.chooseIntake}
+        data={intakes}
+        renderItem={({ item }) => (
+          <IntakeOption
+            intake={item}
+            isSelected={item.id === selectedId}
+            onPress={() => select(item.id)}
+          />
+        )}
+        style={styles.list}
+      />
+    </Dialog>
+  );
+}
+
+interface IntakeSummaryProps {
+  intake: IntakeDraft;
+  canChange: boolean;
+  onChange(): void;
+}
+
+/** Names the intake that songs are fitted to. */
+export function IntakeSummary({ intake, canChange, onChange }: IntakeSummaryProps) {
+  const { range, time } = useIntakeText(intake);
   return (
     <Row style={styles.summary}>
       <RowFill>
@@ -82,36 +119,14 @@ export function IntakePicker({ intakes, selectedIntake, onSelect }: IntakePicker
           {` · ${time}`}
         </AppText>
       </RowFill>
-      {intakes.length > 1 && (
+      {canChange && (
         <Button
           label={songsText.change}
           accessibleLabel={songsText.changeIntake}
           variant="text"
-          onPress={() => setIsOpen(true)}
+          onPress={onChange}
         />
       )}
-      <Dialog
-        isVisible={isOpen}
-        title={songsText.chooseIntake}
-        isScrollable={false}
-        onClose={close}
-        actions={<Button label={commonText.cancel} variant="text" onPress={close} />}
-      >
-        <FlatList
-          role="radiogroup"
-          aria-label={songsText.chooseIntake}
-          data={intakes}
-          keyExtractor={intake => intake.id}
-          renderItem={({ item }) => (
-            <IntakeOption
-              intake={item}
-              isSelected={item.id === selectedIntake.id}
-              onPress={() => select(item.id)}
-            />
-          )}
-          style={styles.list}
-        />
-      </Dialog>
     </Row>
   );
 }

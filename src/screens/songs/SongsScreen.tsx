@@ -17,7 +17,7 @@ import {
   NoSongsState,
   NoSuggestionState,
 } from './emptyStates';
-import { IntakePicker } from './IntakePicker';
+import { IntakePicker, IntakeSummary } from './IntakePicker';
 import { hasRange } from './intakeVoice';
 import { RangeBarLegend } from './RangeBar';
 import { SongRow } from './SongRow';
@@ -36,6 +36,7 @@ function SongsView({ displayedIntake }: { displayedIntake?: IntakeDraft }) {
   const { intakes, intake, voice, chooseIntake } = useIntakeChoice(displayedIntake);
   const [tab, setTab] = useState<SongsTab>(isAboveResult && !hasSongs ? 'suggestions' : 'mySongs');
   const [query, setQuery] = useState<string | null>(null);
+  const [isChoosingIntake, setIsChoosingIntake] = useState(false);
   const items = useSongItems(tab, voice);
   const matchingItems = useMemo(() => {
     const isMatch = createSongMatcher(query ?? '');
@@ -88,7 +89,13 @@ function SongsView({ displayedIntake }: { displayedIntake?: IntakeDraft }) {
           message={songsText.otherIntakeUsed}
         />
       )}
-      {intake && <IntakePicker intakes={intakes} selectedIntake={intake} onSelect={chooseIntake} />}
+      {intake && (
+        <IntakeSummary
+          intake={intake}
+          canChange={intakes.length > 1}
+          onChange={() => setIsChoosingIntake(true)}
+        />
+      )}
       {!intake && items.length > 0 && <NoRangeNotice isAboveResult={isAboveResult} />}
     </>
   );
@@ -117,6 +124,13 @@ function SongsView({ displayedIntake }: { displayedIntake?: IntakeDraft }) {
         ListFooterComponent={voice && matchingItems.length > 0 ? footer : null}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
+      />
+      <IntakePicker
+        isVisible={isChoosingIntake}
+        intakes={intakes}
+        selectedId={intake?.id}
+        onSelect={chooseIntake}
+        onClose={() => setIsChoosingIntake(false)}
       />
     </Screen>
   );
