@@ -16,6 +16,7 @@ import { FindSongsScreen } from '../screens/songs/SongsScreen';
 import { colors } from '../theme';
 import { DrawerNavigator } from './DrawerNavigator';
 import type { RootParams } from './routes';
+import { TransitionGuard } from './TransitionGuard';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -25,8 +26,13 @@ const NAVIGATION_THEME: Theme = {
 };
 
 /** Each stack screen has its own backdrop, so that none shows through another as it slides in. */
-function renderWithBackdrop({ children }: { children: ReactNode }) {
-  return <Backdrop>{children}</Backdrop>;
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return (
+    <Backdrop>
+      {children}
+      <TransitionGuard />
+    </Backdrop>
+  );
 }
 
 export function RootNavigator() {
@@ -35,7 +41,7 @@ export function RootNavigator() {
       theme={NAVIGATION_THEME}
       documentTitle={{ formatter: () => commonText.appName }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderWithBackdrop}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Drawer" component={DrawerNavigator} />
         <Stack.Screen name="Permission" component={PermissionScreen} />
         <Stack.Screen name="Ready" component={ReadyScreen} />
