@@ -108,6 +108,17 @@ func TestAccountDeletionClosesEverySocket(t *testing.T) {
 	socketB.requireClosed(4401)
 }
 
+func TestSocketOfAnExpiredSessionClosesAtTheNextPing(t *testing.T) {
+	server, deviceA, deviceB := startTwoDevices(t)
+	listener := deviceB.openSocket()
+	deviceA.store(intakes, newIntake())
+	listener.requireChanged()
+
+	server.executeSQL("UPDATE sessions SET expires_at = now()")
+
+	listener.requireClosed(4401)
+}
+
 func TestFifthSocketOfASessionClosesTheOldest(t *testing.T) {
 	_, deviceA, deviceB := startTwoDevices(t)
 	var sockets []socket

@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"fmt"
@@ -109,6 +110,7 @@ func IsUnavailable(err error) bool {
 	return errors.As(err, &connectError) ||
 		errors.As(err, &networkError) ||
 		errors.Is(err, driver.ErrBadConn) ||
+		errors.Is(err, sql.ErrTxDone) ||
 		errors.Is(err, pgconn.ErrConnClosed) ||
 		errors.Is(err, io.ErrUnexpectedEOF) ||
 		errors.Is(err, context.DeadlineExceeded) ||

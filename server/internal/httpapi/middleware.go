@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -45,8 +46,11 @@ func logRequest(logger *slog.Logger) gin.HandlerFunc {
 			attributes = append(attributes, slog.String("user_id", getSession(c).UserID.String()))
 		}
 		if failure := c.Errors.Last(); failure != nil {
-			level = slog.LevelError
 			attributes = append(attributes, slog.String("error", failure.Error()))
+			// A cancellation means that the client disconnected, which needs no operator.
+			if !errors.Is(failure, context.Canceled) {
+				level = slog.LevelError
+			}
 		}
 		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 	}
