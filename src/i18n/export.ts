@@ -4,7 +4,7 @@ import type { ClipSlot } from '../export/clips';
 export const exportText = {
   title: 'Export clips',
   headline: 'Three clips of your take',
-  format: 'WAV files, 10 seconds each, exactly as you sang them.',
+  format: 'Unprocessed WAV, 10 seconds each.',
   tracesLabel: 'The pitch of each clip',
   destinationTitle: 'Where they go',
   destination:
@@ -15,14 +15,14 @@ export const exportText = {
     count === 1 ? 'One clip may not be usable' : `${count} clips may not be usable`,
   invalidMessage: 'Clips are exported as they were recorded.',
   retryAdvice: 'To sing a step again, go back and tap Retry before you export.',
-  deletion: 'After the export, Ambitus deletes its copy of the audio.',
+  deletion: 'Ambitus deletes its own copy after the export.',
   save: 'Save to folder',
   share: 'Share',
   unknownTitle: 'Check that the clips arrived',
   unknownMessage:
     'Your phone does not tell Ambitus whether a share went through. You can export again until you leave your result.',
   finished: { saved: 'Clips saved', shared: 'Clips shared' },
-  finishedMessage: 'Ambitus has deleted its copy of the audio.',
+  finishedMessage: 'Ambitus has deleted its own copy.',
   backToResult: 'Back to result',
   notKeptMessage: 'The audio of this take has been deleted. A new intake gives you new clips.',
 } as const;

@@ -14,7 +14,7 @@ export const settingsText = {
   haptics: 'Haptics',
   hapticsDetail: 'A tap at each step of an intake',
 
-  stored: 'On this phone',
+  stored: 'Saved',
   recordCounts: (intakeCount: number, songCount: number) =>
     `${formatCount(intakeCount, 'intake')} · ${formatCount(songCount, 'song')}`,
   version: 'Version',
@@ -27,7 +27,7 @@ export const settingsText = {
     {
       icon: 'chart-line',
       title: 'Your figures and songs',
-      detail: 'Kept here. Only if you sign in do they, and your tags, sync to your account.',
+      detail: 'Kept here, with your tags. They sync only if you sign in.',
     },
     {
       icon: 'share',
@@ -47,9 +47,9 @@ export const referencePitchText = {
   edit: (a4Hz: number) => `Reference pitch: ${a4Hz} Hz`,
   editHint: 'Lets you type a value',
   reset: (a4Hz: number) => `Back to ${a4Hz} Hz`,
-  message: 'The pitch that note names are measured against. Saved intakes keep their own.',
   fieldLabel: 'A4 in Hz',
-  hint: (minHz: number, maxHz: number) => `From ${minHz} to ${maxHz}. Most music uses 440.`,
+  hint: (minHz: number, maxHz: number) =>
+    `From ${minHz} to ${maxHz}. Saved intakes keep their own.`,
   notWholeNumber: 'Type a whole number, such as 442.',
   outOfRange: (minHz: number, maxHz: number) => `Choose a pitch from ${minHz} to ${maxHz} Hz.`,
   confirm: 'Set pitch',

@@ -24,8 +24,8 @@ export const shareCardText = {
   save: 'Save image',
   shared: { title: 'Card shared' },
   saved: (fileName: string) => ({ title: 'Card saved', message: fileName }),
-  failedTitle: 'The card could not be drawn',
-  failedMessage: 'Your phone may be short of memory. Your result is not affected.',
+  failedTitle: 'Card not drawn',
+  failedMessage: 'Your phone may be short of memory. Close other apps, then try again.',
 } as const;
 
 /** The text equivalent of the card. */

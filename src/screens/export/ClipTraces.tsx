@@ -13,7 +13,7 @@ import { colors, radii, spacing, useLayout } from '../../theme';
 
 const TILE_PADDING = 8;
 
-/** One tile per clip, with the pitch that was heard in it. All tiles share one pitch axis. */
+/** One tile per clip, with the pitch heard in it or a dash for none. All tiles share one pitch axis. */
 export function ClipTraces({ clips, trace }: { clips: Clip[]; trace: PitchTrace }) {
   const width = useLayout().cardContentWidth;
   const height = Math.round(width / 4);
@@ -35,7 +35,8 @@ export function ClipTraces({ clips, trace }: { clips: Clip[]; trace: PitchTrace 
         run.map(point => ({ x: getX(point.timeS), y: TILE_PADDING + axis.getY(point.midi) })),
       ),
     );
-    return joinPaths(lines);
+    const flatLine = [tileWidth / 3, (2 * tileWidth) / 3].map(x => ({ x, y: height / 2 }));
+    return lines.length > 0 ? joinPaths(lines) : buildLinePath(flatLine);
   }
 
   return (

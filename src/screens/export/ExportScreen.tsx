@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -15,6 +14,7 @@ import type { TakeResult } from '../../take/types';
 import { spacing } from '../../theme';
 import { ClipSlotsCard } from './ClipSlotsCard';
 import { ClipTraces } from './ClipTraces';
+import { ExportButtons } from './ExportButtons';
 import { AudioNotKeptView, FinishedView } from './ExportEndViews';
 
 function InvalidClipsNotice({ clips, canRetry }: { clips: Clip[]; canRetry: boolean }) {
@@ -71,22 +71,14 @@ function TakeExport({ result }: { result: TakeResult }) {
       key={String(isOutcomeUnknown)}
       title={exportText.title}
       leading="back"
+      hasFooterDivider
       footer={
-        <>
-          <Button
-            label={exportText.save}
-            icon="folder-down"
-            isDisabled={runningMethod === 'share'}
-            onPress={() => startExport('save')}
-          />
-          <Button
-            label={exportText.share}
-            icon="share"
-            variant="text"
-            isDisabled={runningMethod === 'save'}
-            onPress={() => startExport('share')}
-          />
-        </>
+        <ExportButtons
+          primary={{ method: 'save', label: exportText.save, icon: 'folder-down' }}
+          secondary={{ method: 'share', label: exportText.share, icon: 'share' }}
+          runningMethod={runningMethod}
+          onExport={startExport}
+        />
       }
     >
       {isOutcomeUnknown && (

@@ -45,7 +45,6 @@ export function ReferencePitchDialog({
     <Dialog
       isVisible={isVisible}
       title={referencePitchText.title}
-      message={referencePitchText.message}
       onClose={onClose}
       onHidden={() => changeText(null)}
       actions={

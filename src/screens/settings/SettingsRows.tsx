@@ -14,7 +14,7 @@ const CONTROL_WIDTH = 160;
 export function SettingsCard({ title, children }: { title: string; children: ReactNode }) {
   return (
     <Card style={styles.card}>
-      <AppText variant="overline" color="textSecondary" role="heading">
+      <AppText variant="overline" color="textSecondary" role="heading" style={styles.heading}>
         {title}
       </AppText>
       {Children.toArray(children).map((row, index) => (
@@ -112,7 +112,8 @@ export function SwitchRow({ isOn, onChange, ...label }: SwitchRowProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: spacing.tight },
+  card: { gap: 0, paddingBottom: spacing.chip },
+  heading: { marginBottom: spacing.tight },
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',

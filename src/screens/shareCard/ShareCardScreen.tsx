@@ -13,6 +13,7 @@ import { describeCard, shareCardText } from '../../i18n/shareCard';
 import { useAppModel, useSettings } from '../../model/hooks';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { ExportButtons } from '../export/ExportButtons';
 import { CardPreview } from './CardPreview';
 import { useRenderedCard } from './useRenderedCard';
 
@@ -58,22 +59,15 @@ export function ShareCardScreen({ route }: RootScreenProps<'ShareCard'>) {
     <Screen
       title={shareCardText.title}
       leading="back"
+      hasFooterDivider
       footer={
-        <>
-          <Button
-            label={shareCardText.share}
-            icon="share"
-            isDisabled={!readyCard || runningMethod === 'save'}
-            onPress={() => startExport('share')}
-          />
-          <Button
-            label={shareCardText.save}
-            icon="download"
-            variant="text"
-            isDisabled={!readyCard || runningMethod === 'share'}
-            onPress={() => startExport('save')}
-          />
-        </>
+        <ExportButtons
+          primary={{ method: 'share', label: shareCardText.share, icon: 'share' }}
+          secondary={{ method: 'save', label: shareCardText.save, icon: 'download' }}
+          runningMethod={runningMethod}
+          isDisabled={!readyCard}
+          onExport={startExport}
+        />
       }
     >
       <View style={styles.content}>
