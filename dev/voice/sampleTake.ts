@@ -73,7 +73,7 @@ export function createSampleStep(step: Step, overrides: Partial<SampleTakeOption
     return convertSignalToPcm(room);
   }
   const contour = bendContour(createStepContour(step, options), getWanderSemitones);
-  const voice = { seed, levelDb: options.voiceLevelDb, vowel: 'e' as const, tiltHz: 2000 };
+  const voice = { seed, levelDb: options.voiceLevelDb, vowel: 'e' as const, tiltHz: 4000 };
   return convertSignalToPcm(mixSignals(room, synthesizeVoice(durationS, contour, voice)));
 }
 

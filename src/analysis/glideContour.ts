@@ -1,12 +1,8 @@
 import { convertSecondsToFrames } from './frames';
-import { countVoicedFrames, smoothVibrato, type Run } from './runs';
-import { getMedian } from './statistics';
+import { countVoicedFrames, getEndMidi, getStartMidi, smoothVibrato, type Run } from './runs';
 
 /** A leap of about an octave: wider than a register break, narrower than a subharmonic. */
 const MIN_LEAP_SEMITONES = 9.5;
-
-/** The pitch at an end of a run is the median over this many frames. */
-const EDGE_FRAMES = convertSecondsToFrames(0.15);
 
 /** After a leap, singing counts again when it lasts this long. A beep or a squeak is shorter. */
 const MIN_CONTINUATION_FRAMES = convertSecondsToFrames(1.2);
@@ -52,9 +48,11 @@ export function findGlideContour(runs: Run[]): Run[] {
 function groupIntoSections(runs: Run[]): Section[] {
   const sections: Section[] = [];
   for (const run of runs) {
-    const startMidi = getMedian(run.midis.slice(0, EDGE_FRAMES));
-    const endMidi = getMedian(run.midis.slice(-EDGE_FRAMES));
-    appendSection(sections, { runs: [run], startMidi, endMidi });
+    appendSection(sections, {
+      runs: [run],
+      startMidi: getStartMidi(run),
+      endMidi: getEndMidi(run),
+    });
   }
   return sections;
 }

@@ -1,7 +1,6 @@
 import { convertHzToMidi } from '../music/notes';
 import { convertSecondsToFrames } from './frames';
-import { getMovingAverage } from './statistics';
-import type { StepAnalysis } from './stepAnalyzer';
+import { getMedian, getMovingAverage } from './statistics';
 
 /** A pitch counts when it is held for this long. */
 const MIN_RUN_FRAMES = convertSecondsToFrames(0.15);
@@ -12,10 +11,6 @@ const MAX_GAP_FRAMES = convertSecondsToFrames(0.07);
 /** The largest move from one frame to the next within a run, and what each gap frame adds to it. */
 const MAX_STEP_SEMITONES = 1.5;
 const MAX_STEP_SEMITONES_PER_GAP_FRAME = 0.8;
-
-/** A knock rings at a pitch, but loses this much level in each third of its length. */
-const MIN_KNOCK_DECAY_DB = 4;
-const MAX_KNOCK_FRAMES = convertSecondsToFrames(0.8);
 
 /** Two moving averages in series leave at most an eighth of a vibrato between 4 and 8 Hz. */
 const VIBRATO_FILTER_WIDTHS = [convertSecondsToFrames(0.2), convertSecondsToFrames(0.15)];
@@ -28,15 +23,21 @@ export interface Run {
   voicedFrameCount: number;
 }
 
-/** The step's runs of 150 ms or more, without knocks, in time order. */
-export function findRuns(analysis: StepAnalysis, a4Hz: number): Run[] {
-  return splitIntoRuns(analysis.f0sHz, a4Hz).filter(
-    run => run.voicedFrameCount >= MIN_RUN_FRAMES && !isKnock(run, analysis.levelsDb),
-  );
+/** The runs of 150 ms or more, in time order. `f0sHz` is 0 for an unvoiced frame. */
+export function findRuns(f0sHz: Float32Array, a4Hz: number): Run[] {
+  return splitIntoRuns(f0sHz, a4Hz).filter(run => run.voicedFrameCount >= MIN_RUN_FRAMES);
 }
 
 export function countVoicedFrames(runs: Run[]): number {
   return runs.reduce((count, run) => count + run.voicedFrameCount, 0);
+}
+
+export function getStartMidi(run: Run): number {
+  return getMedian(run.midis.slice(0, MIN_RUN_FRAMES));
+}
+
+export function getEndMidi(run: Run): number {
+  return getMedian(run.midis.slice(-MIN_RUN_FRAMES));
 }
 
 /** The centre pitch of each frame, for a vibrato of unknown rate. */
@@ -66,23 +67,12 @@ function extendRun(run: Run, frameIndex: number, midi: number): boolean {
   if (gapFrames > MAX_GAP_FRAMES || Math.abs(midi - lastMidi) > maxStep) {
     return false;
   }
+  // Half a cosine, which is the shape of a vibrato between two of its peaks.
   for (let offset = 1; offset <= gapFrames; offset++) {
-    run.midis.push(lastMidi + ((midi - lastMidi) * offset) / (gapFrames + 1));
+    const progress = (1 - Math.cos((Math.PI * offset) / (gapFrames + 1))) / 2;
+    run.midis.push(lastMidi + (midi - lastMidi) * progress);
   }
   run.midis.push(midi);
   run.voicedFrameCount += 1;
   return true;
-}
-
-function isKnock({ startFrame, midis }: Run, levelsDb: Float32Array): boolean {
-  if (midis.length > MAX_KNOCK_FRAMES) {
-    return false;
-  }
-  // The first frames overlap the silence before the attack.
-  const peakFrame = startFrame + 2;
-  const thirdFrames = Math.floor((midis.length - 3) / 3);
-  return [0, 1, 2].every(third => {
-    const frameIndex = peakFrame + third * thirdFrames;
-    return levelsDb[frameIndex] - levelsDb[frameIndex + thirdFrames] >= MIN_KNOCK_DECAY_DB;
-  });
 }

@@ -2,11 +2,12 @@ import { findComfortableKey, serializeKey } from '../music/keys';
 import { roundNoteRange, type NoteRange } from '../music/notes';
 import { findGlideContour } from './glideContour';
 import type { RoomProfile } from './roomAnalyzer';
-import { findRuns, type Run } from './runs';
+import type { Run } from './runs';
 import { getMedian, getPercentiles, roundToDecimals } from './statistics';
 import type { StepAnalysis } from './stepAnalyzer';
 import { SUNG_STEPS, type SungStep } from './steps';
 import type { Measurements, PitchTrace, TakeSummary } from './summaryTypes';
+import { findSungRuns } from './sungRuns';
 import { getTimbreLabel } from './timbre';
 import { convertRunToTrace, locateNote } from './trace';
 import { findInvalidReason } from './validity';
@@ -31,12 +32,12 @@ export interface TakeAnalysis {
 type RunsByStep = Record<SungStep, Run[]>;
 
 export function summarizeTake({ room, steps }: TakeAnalysis, a4Hz: number): TakeSummary {
-  const heardRuns = mapSungSteps(step => findRuns(steps[step], a4Hz));
+  const sungRuns = mapSungSteps(step => findSungRuns(steps[step], a4Hz));
   const countedRuns: RunsByStep = {
-    vowel: findHeldRuns(heardRuns.vowel),
-    glideUp: findGlideContour(heardRuns.glideUp),
-    glideDown: findGlideContour(heardRuns.glideDown),
-    phrase: heardRuns.phrase,
+    vowel: findHeldRuns(sungRuns.vowel),
+    glideUp: findGlideContour(sungRuns.glideUp),
+    glideDown: findGlideContour(sungRuns.glideDown),
+    phrase: sungRuns.phrase,
   };
 
   const invalidReasons: TakeSummary['invalidReasons'] = {};
@@ -78,7 +79,7 @@ export function summarizeTake({ room, steps }: TakeAnalysis, a4Hz: number): Take
     },
     invalidReasons,
     trace: {
-      runs: mapSungSteps(step => heardRuns[step].map(convertRunToTrace)),
+      runs: mapSungSteps(step => sungRuns[step].map(convertRunToTrace)),
       extremes: range && locateExtremes(countedRuns, range),
     },
   };

@@ -7,14 +7,14 @@ export const BRIGHT_ABOVE_HZ = 2200;
 /** Bins 0 to 2 hold DC offset and rumble. */
 const FIRST_BIN = 3;
 
-/** A bin counts above this multiple of the room's mean power, which noise passes in 1 bin of 400. */
-const NOISE_GATE_FACTOR = 6;
+/** A bin counts above this multiple of the room's mean power, which noise passes in 1 bin of 8,000. */
+const NOISE_GATE_FACTOR = 9;
 
 /**
- * A bin counts above this share of the frame's power (-50 dB). Weaker bins are measurable only in
+ * A bin counts above this share of the frame's power (-53 dB). Weaker bins are measurable only in
  * a very quiet room, so counting them would make the centroid depend on the room.
  */
-const MIN_POWER_SHARE = 1e-5;
+const MIN_POWER_SHARE = 5e-6;
 
 /** The magnitude-weighted centroid of `powers` less `roomPowers`; 0 when no bin counts. */
 export function getCentroidHz(powers: Float32Array, roomPowers: Float32Array): number {

@@ -12,7 +12,7 @@ const RATE_TOLERANCE_HZ = 0.15;
 const MIN_EXTENT_CENTS = 20;
 
 /** The least correlation between one cycle and the next. Drift and jitter stay below it. */
-const MIN_PERIODICITY = 0.5;
+const MIN_PERIODICITY = 0.6;
 const MIN_CYCLE_COUNT = 3;
 
 /** Pitch movement slower than this window is drift. */
@@ -76,7 +76,7 @@ function findPeriodFrames(deviations: number[][]): number | null {
   );
   const dip = { position: 0, value: 0 };
   let hasSwungBack = false;
-  for (let lag = INTERPOLATION_RADIUS; lag <= MAX_PERIOD_FRAMES; lag++) {
+  for (let lag = 1; lag <= MAX_PERIOD_FRAMES; lag++) {
     const mismatch = mismatches[lag];
     hasSwungBack ||= mismatch > 1;
     if (hasSwungBack && mismatch < mismatches[lag - 1] && mismatch <= mismatches[lag + 1]) {

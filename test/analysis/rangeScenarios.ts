@@ -15,6 +15,7 @@ import {
   createTone,
 } from '../../dev/voice/disturbances';
 import { convertDbToGain, createNoise, mixSignals } from '../../dev/voice/signal';
+import { convertMidiToHz, STANDARD_A4_HZ } from '../../src/music/notes';
 import {
   addToSounds,
   createGlide,
@@ -118,6 +119,10 @@ export const INTRUSIONS: Record<string, Scenario> = {
   'rough fry after a pause': addFry(0.3, 0.04),
   'a 1 kHz beep in mid-glide': addBeep(1000, 4),
   'a 2 kHz beep after the glide': addBeep(2000, 9),
+  'a long beep just above the top note': (singer, clean) => {
+    const beep = createTone(0.6, convertMidiToHz(singer.highMidi + 4, STANDARD_A4_HZ), -20);
+    return { ...clean, glideUp: mixSignals(clean.glideUp, beep, 9) };
+  },
   knocks: (_, clean) =>
     [1.5, 5, 8.9].reduce<Sounds>(
       (sounds, startS, index) =>

@@ -6,8 +6,6 @@ export interface Candidates {
   f0sHz: Float64Array;
   /** Lower is likelier. Comparable within one frame only. */
   costs: Float64Array;
-  /** Whether the frame is periodic enough to be voiced, whichever candidate is chosen. */
-  isConfident: boolean;
 }
 
 export function createCandidates(): Candidates {
@@ -15,7 +13,6 @@ export function createCandidates(): Candidates {
     count: 0,
     f0sHz: new Float64Array(MAX_CANDIDATE_COUNT),
     costs: new Float64Array(MAX_CANDIDATE_COUNT),
-    isConfident: false,
   };
 }
 

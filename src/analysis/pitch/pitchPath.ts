@@ -41,7 +41,7 @@ export function createPitchPath(frameCapacity: number): PitchPath {
       }
     }
     const node = current.frameIndex * MAX_CANDIDATE_COUNT + slot;
-    nodeF0sHz[node] = candidates.isConfident && isInPitchRange(f0Hz) ? f0Hz : 0;
+    nodeF0sHz[node] = isInPitchRange(f0Hz) ? f0Hz : 0;
     previousNodes[node] = previousNode;
     current.octaves[slot] = octave;
     current.pathCosts[slot] = pathCost + candidates.costs[slot];

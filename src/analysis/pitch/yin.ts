@@ -1,7 +1,7 @@
 import { addCandidate, createCandidates, type Candidates } from './candidates';
 import { createDecimator, DECIMATED_RATE_HZ } from './decimator';
 import { createDifferenceFunction } from './differenceFunction';
-import { interpolateMinimum, INTERPOLATION_RADIUS, type Minimum } from './interpolateMinimum';
+import { interpolateMinimum, INTERPOLATION_RADIUS } from './interpolateMinimum';
 import { getLowBandAperiodicity } from './lowBandAperiodicity';
 
 const MIN_F0_HZ = 55;
@@ -25,12 +25,23 @@ const NOISE_APERIODICITY_FACTOR = 2;
 
 /** Every multiple of the period is a dip too, so each octave down adds this cost. */
 const COST_PER_OCTAVE = 0.7;
+/** A weak dip far above a clear one is a ringing formant, so it is ahead by one octave at most. */
+const MAX_WEAK_DIP_OCTAVES = 1;
 /** The search stops where every further candidate would cost this much more than one found. */
 const MAX_EXCESS_COST = 0.3;
 
+/**
+ * The difference at lag 1 exceeds this share of that at lag 2 when the power lies above 3 kHz. Such
+ * a sound is an alarm, and its period is too short to interpolate.
+ */
+const MAX_FIRST_LAG_RATIO = 0.6;
+
 export interface Yin {
   pushHop(hop: Int16Array): void;
-  /** `noiseShare` is the room's share of the frame's power. The next call reuses the result. */
+  /**
+   * There are none when the frame is unvoiced. `noiseShare` is the room's share of the frame's
+   * power. The next call reuses the result.
+   */
   findCandidates(noiseShare: number): Candidates;
 }
 
@@ -39,8 +50,8 @@ export function createYin(): Yin {
   const decimator = createDecimator();
   const difference = createDifferenceFunction(decimator.frame, MAX_LAG + INTERPOLATION_RADIUS);
   const candidates = createCandidates();
-  const dip: Minimum = { position: 0, value: 0 };
-  const deepestDip: Minimum = { position: 0, value: 0 };
+  const dip = { position: 0, value: 0 };
+  const deepestDip = { position: 0, value: 0, octaveCost: 0 };
 
   function pushHop(hop: Int16Array): void {
     decimator.pushHop(hop);
@@ -54,14 +65,27 @@ export function createYin(): Yin {
     if (aperiodicity > MAX_CANDIDATE_APERIODICITY) {
       return MAX_LAG;
     }
+    const depthCost = Math.log(1 + aperiodicity / tolerance);
+    const octaveCost = getOctaveCost(dip.position);
+    addCandidate(candidates, DECIMATED_RATE_HZ / dip.position, depthCost + octaveCost);
     if (aperiodicity < deepestDip.value) {
       deepestDip.position = dip.position;
       deepestDip.value = aperiodicity;
+      deepestDip.octaveCost = octaveCost;
     }
-    const depthCost = Math.log(1 + aperiodicity / tolerance);
-    const cost = depthCost + COST_PER_OCTAVE * Math.log2(dip.position);
-    addCandidate(candidates, DECIMATED_RATE_HZ / dip.position, cost);
-    return dip.position * 2 ** ((depthCost + MAX_EXCESS_COST) / COST_PER_OCTAVE);
+    return aperiodicity > MAX_VOICED_APERIODICITY
+      ? MAX_LAG
+      : dip.position * 2 ** ((depthCost + MAX_EXCESS_COST) / COST_PER_OCTAVE);
+  }
+
+  /** The cost of being a multiple of the deepest dip so far. The first dip has none. */
+  function getOctaveCost(period: number): number {
+    if (candidates.count === 0) {
+      return 0;
+    }
+    const octaves = Math.log2(period / deepestDip.position);
+    const maxOctaves = deepestDip.value > MAX_VOICED_APERIODICITY ? MAX_WEAK_DIP_OCTAVES : Infinity;
+    return deepestDip.octaveCost + COST_PER_OCTAVE * Math.min(octaves, maxOctaves);
   }
 
   function searchDips(tolerance: number): void {
@@ -94,7 +118,10 @@ export function createYin(): Yin {
     candidates.count = 0;
     deepestDip.value = Infinity;
     searchDips(VOICE_APERIODICITY + NOISE_APERIODICITY_FACTOR * noiseShare);
-    candidates.isConfident = isConfident();
+    const { values } = difference;
+    if (values[1] > MAX_FIRST_LAG_RATIO * values[2] || !isConfident()) {
+      candidates.count = 0;
+    }
     return candidates;
   }
 
