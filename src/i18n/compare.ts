@@ -48,7 +48,7 @@ export const compareText = {
   } satisfies Record<string, DirectionWords>,
 
   unitNote:
-    '1 st is a semitone, or 100 cents (¢). The cents under a note say how sharp or flat it was.',
+    '1 st is one semitone, or 100 cents (¢). The cents under a note show how far it was sharp or flat.',
   variationNote: 'A semitone or two from one take to the next is ordinary.',
   convertedTitle: (a4Hz: number) => `Notes are shown at A4 = ${a4Hz} Hz`,
   convertedMessage: (earlierA4Hz: number, laterA4Hz: number) =>

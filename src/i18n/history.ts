@@ -23,7 +23,7 @@ export const historyText = {
   emptyMessage: 'Every intake you save lands here, so you can watch your voice change over time.',
   benefits: [
     { icon: 'chart-line', title: 'Follow your range', detail: 'And your accuracy, take by take' },
-    { icon: 'tag', title: 'Tag your intakes', detail: 'Before practice, after practice, morning' },
+    { icon: 'tag', title: 'Tag your intakes', detail: 'Before practice, after practice' },
     { icon: 'arrow-left-right', title: 'Compare any two', detail: 'Down to semitones and cents' },
   ],
 
@@ -34,6 +34,7 @@ export const historyText = {
     lowestMidi: 'Lowest note',
     accuracyCents: 'Off the note',
   },
+  legends: { highestMidi: 'Highest', lowestMidi: 'Lowest', accuracyCents: 'Off the note' },
   noValues: {
     range: 'No range has been measured here yet. It needs both slides.',
     accuracy: 'No accuracy has been measured here yet. It needs the held note.',

@@ -28,7 +28,7 @@ function expectText(text: string | RegExp) {
 }
 
 function getChart() {
-  return screen.getByRole('slider');
+  return screen.getByRole('adjustable');
 }
 
 async function runAccessibilityAction(element: ReturnType<typeof getRow>, actionName: string) {

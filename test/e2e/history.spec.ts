@@ -1,8 +1,10 @@
 import type { Locator } from '@playwright/test';
 import { createSampleHistory } from '../../dev/sampleData/sampleHistory';
+import { formatNote } from '../../src/music/notes';
 import { expect, test } from '../support/playwright';
 import { dragAcrossChart, getIntakeRows, swipeRowLeft, touchChart } from './historyActions';
 
+const intakes = createSampleHistory(8);
 const now = '2025-05-03T18:00:00.000Z';
 
 /** The action is hidden from screen readers, so it is found as the text nearest to its row. */
@@ -12,7 +14,7 @@ function getSwipeAction(row: Locator): Locator {
 
 test.describe('with eight intakes', () => {
   test.beforeEach(async ({ openApp }) => {
-    const app = await openApp({ intakes: createSampleHistory(8), now });
+    const app = await openApp({ intakes, now });
     await app.openDrawerItem('History');
   });
 
@@ -53,7 +55,9 @@ test.describe('with eight intakes', () => {
     await touchChart(page, 0.12);
 
     await expect(page.getByText('21 Apr, 16:50', { exact: true })).toBeVisible();
-    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /Highest note: F4/);
+    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '0');
+    const highestNote = formatNote(intakes[7].highestMidi!, 'sharp');
+    await expect(page.getByText(highestNote, { exact: true })).toBeVisible();
   });
 
   test('dragging across the chart moves the marker with the finger', async ({ page }) => {

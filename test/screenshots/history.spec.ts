@@ -52,7 +52,7 @@ test('empty', async ({ openApp, page }) => {
 for (const count of [1, 2, 200, 2000]) {
   test(`a history of ${count}`, async ({ openApp, page }) => {
     const app = await openApp({ intakes: createSampleHistory(count), now });
-    await page.getByText('Your progress').scrollIntoViewIfNeeded();
+    await page.getByRole('button', { name: /^Your progress/ }).scrollIntoViewIfNeeded();
     await capture(app, `home-progress-${count}`);
     await app.openDrawerItem('History');
     await expect(page.getByRole('slider')).toBeVisible();
@@ -105,7 +105,7 @@ test('deleting', async ({ openApp, page }) => {
 test('long tags, extreme ranges and gaps', async ({ openApp, page }) => {
   const settings = { accidentals: 'flat' } as const;
   const app = await openApp({ intakes: createVariedHistory(), settings, now });
-  await page.getByText('Your progress').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Your progress/ }).scrollIntoViewIfNeeded();
   await capture(app, 'home-progress-varied');
   await app.openDrawerItem('History');
   await touchChart(page, 0.8);

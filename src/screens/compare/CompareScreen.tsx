@@ -27,7 +27,7 @@ function ComparisonView({ earlier, later }: Comparison) {
       )}
       <ComparisonTable {...converted} />
       <AppText variant="detail" color="textSecondary" align="center">
-        {`${compareText.variationNote} ${compareText.unitNote}`}
+        {compareText.variationNote}
       </AppText>
     </>
   );

@@ -6,13 +6,19 @@ import { Row } from '../../components/Row';
 import { compareText, formatColumnHeadings, spellOutUnits } from '../../i18n/compare';
 import { MISSING_FIGURE } from '../../i18n/format';
 import { useNow, useSettings } from '../../model/hooks';
-import { spacing, useLayout, type ColorName } from '../../theme';
+import { colors, radii, spacing, useLayout, type ColorName } from '../../theme';
 import type { Comparison } from './comparison';
 import { createComparisonRows, type Cell, type Change, type ComparisonRow } from './comparisonRows';
 import { SIDE_COLORS } from './RangeComparisonCard';
 
-/** The width, at the default text size, that four columns need. */
-const MIN_FOUR_COLUMN_WIDTH = 280;
+/** The width that a column needs at the default text size. */
+const MIN_COLUMN_WIDTH = 70;
+
+/** With room for three columns the label gets its own line, and with two the change does too. */
+interface TableLayout {
+  hasLabelColumn: boolean;
+  hasChangeColumn: boolean;
+}
 
 const TREND_COLORS: Record<Change['trend'], ColorName> = {
   better: 'success',
@@ -56,73 +62,58 @@ function CellView({ cell, color = 'text', align, style }: CellViewProps) {
   );
 }
 
-function FourColumnRow({ label, earlier, later, change }: ComparisonRow) {
-  return (
-    <Row gap={spacing.tight} style={styles.topAligned}>
-      <AppText variant="detail" color="textSecondary" style={styles.labelColumn}>
-        {label}
-      </AppText>
-      <CellView cell={earlier} style={styles.valueColumn} />
-      <CellView cell={later} style={styles.valueColumn} />
-      {typeof change === 'string' ? (
-        <AppText variant="detail" color="textSecondary" align="right" style={styles.changeColumn}>
+function ChangeView({ change, isColumn }: Pick<ComparisonRow, 'change'> & { isColumn: boolean }) {
+  const align = isColumn ? 'right' : 'left';
+  const style = isColumn ? styles.changeColumn : styles.changeLine;
+  if (typeof change === 'string') {
+    return (
+      <View style={style}>
+        <AppText variant="detail" color="textSecondary" align={align}>
           {change}
         </AppText>
-      ) : (
-        <CellView
-          cell={change}
-          color={TREND_COLORS[change.trend]}
-          align="right"
-          style={styles.changeColumn}
-        />
-      )}
-    </Row>
-  );
+      </View>
+    );
+  }
+  return <CellView cell={change} color={TREND_COLORS[change.trend]} align={align} style={style} />;
 }
 
-/** For a narrow screen or large text: the label and the change, over the two values. */
-function StackedRow({ label, earlier, later, change }: ComparisonRow) {
+function FigureRow({ row, hasLabelColumn, hasChangeColumn }: TableLayout & { row: ComparisonRow }) {
+  const label = (
+    <AppText
+      variant={hasLabelColumn ? 'detail' : 'overline'}
+      color="textSecondary"
+      style={hasLabelColumn && styles.labelColumn}
+    >
+      {row.label}
+    </AppText>
+  );
+  const change = <ChangeView change={row.change} isColumn={hasChangeColumn} />;
   return (
-    <>
-      <Row isSpread isWrapping style={styles.stackedHeading}>
-        <AppText variant="detail" color="textSecondary">
-          {label}
-        </AppText>
-        {typeof change === 'string' ? (
-          <AppText variant="detail" color="textSecondary">
-            {change}
-          </AppText>
-        ) : (
-          <AppText variant="label" color={TREND_COLORS[change.trend]}>
-            {describeCell(change)}
-          </AppText>
-        )}
+    <View accessible role="group" aria-label={describeRow(row)} style={styles.row}>
+      {!hasLabelColumn && label}
+      <Row gap={spacing.tight} style={styles.cells}>
+        {hasLabelColumn && label}
+        <CellView cell={row.earlier} style={styles.valueColumn} />
+        <CellView cell={row.later} style={styles.valueColumn} />
+        {hasChangeColumn && change}
       </Row>
-      <Row style={styles.topAligned}>
-        <CellView cell={earlier} color={SIDE_COLORS.earlier} style={styles.valueColumn} />
-        <CellView cell={later} color={SIDE_COLORS.later} align="right" style={styles.valueColumn} />
-      </Row>
-    </>
+      {!hasChangeColumn && change}
+    </View>
   );
 }
 
-function HeadingRow({ earlier, later, isStacked }: Comparison & { isStacked: boolean }) {
+function HeadingRow({ earlier, later, hasLabelColumn, hasChangeColumn }: Comparison & TableLayout) {
   const headings = formatColumnHeadings(earlier.createdAt, later.createdAt, useNow());
   return (
     <Row aria-hidden gap={spacing.tight} style={styles.headings}>
-      {!isStacked && <View style={styles.labelColumn} />}
+      {hasLabelColumn && <View style={styles.labelColumn} />}
       <AppText variant="overline" color={SIDE_COLORS.earlier} style={styles.valueColumn}>
         {headings[0]}
       </AppText>
-      <AppText
-        variant="overline"
-        color={SIDE_COLORS.later}
-        align={isStacked ? 'right' : 'left'}
-        style={styles.valueColumn}
-      >
+      <AppText variant="overline" color={SIDE_COLORS.later} style={styles.valueColumn}>
         {headings[1]}
       </AppText>
-      {!isStacked && (
+      {hasChangeColumn && (
         <AppText variant="overline" color="textSecondary" align="right" style={styles.changeColumn}>
           {compareText.change}
         </AppText>
@@ -134,29 +125,43 @@ function HeadingRow({ earlier, later, isStacked }: Comparison & { isStacked: boo
 export function ComparisonTable(comparison: Comparison) {
   const rows = createComparisonRows(comparison, useSettings().accidentals);
   const { fontScale } = useWindowDimensions();
-  const isStacked = useLayout().cardContentWidth < MIN_FOUR_COLUMN_WIDTH * fontScale;
+  const columnCount = useLayout().cardContentWidth / (MIN_COLUMN_WIDTH * fontScale);
+  const layout = { hasLabelColumn: columnCount >= 4, hasChangeColumn: columnCount >= 3 };
   return (
     <Card style={styles.table}>
-      <HeadingRow {...comparison} isStacked={isStacked} />
+      <HeadingRow {...comparison} {...layout} />
+      <Divider />
       {rows.map(row => (
         <Fragment key={row.label}>
+          <FigureRow row={row} {...layout} />
           <Divider />
-          <View accessible role="group" aria-label={describeRow(row)} style={styles.row}>
-            {isStacked ? <StackedRow {...row} /> : <FourColumnRow {...row} />}
-          </View>
         </Fragment>
       ))}
+      <AppText variant="detail" color="textSecondary" style={styles.note}>
+        {compareText.unitNote}
+      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { gap: 0, paddingBottom: spacing.chip },
+  table: { gap: 0 },
   headings: { alignItems: 'flex-end', paddingBottom: 10 },
   row: { gap: spacing.tight, paddingVertical: 10 },
-  topAligned: { alignItems: 'flex-start' },
-  stackedHeading: { rowGap: 0 },
+  cells: { alignItems: 'flex-start' },
   labelColumn: { flex: 0.92 },
   valueColumn: { flex: 1 },
   changeColumn: { flex: 1.15 },
+  changeLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.chip,
+    marginTop: spacing.tight,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.chip,
+    borderRadius: radii.small,
+    backgroundColor: colors.tile,
+  },
+  note: { paddingTop: spacing.gap },
 });

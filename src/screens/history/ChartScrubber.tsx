@@ -53,7 +53,8 @@ export function ChartScrubber(props: ChartScrubberProps) {
     <GestureDetector gesture={useCompetingGestures(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait for this name only, not for role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={lastIndex}

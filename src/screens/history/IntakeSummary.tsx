@@ -8,7 +8,7 @@ import { historyText, summarizeIntake } from '../../i18n/history';
 import { useNow, useSettings } from '../../model/hooks';
 import { convertToReference, getRange } from '../../records/figures';
 import type { Intake } from '../../records/types';
-import { spacing, type ColorName } from '../../theme';
+import { spacing, useLayout, type ColorName } from '../../theme';
 
 interface Remark {
   icon: IconName;
@@ -46,7 +46,7 @@ export function useIntakeText(intake: Intake) {
     time,
     range,
     hasRange: getRange(intake) !== null,
-    detail: [time, key].filter(Boolean).join(' · '),
+    key,
     tag: intake.tag,
     remarks,
     label: labelParts.filter(Boolean).join('. '),
@@ -55,6 +55,7 @@ export function useIntakeText(intake: Intake) {
 
 /** Fills a Row with an intake's range, tag, time and key. */
 export function IntakeSummary({ text }: { text: ReturnType<typeof useIntakeText> }) {
+  const { isLargeText } = useLayout();
   return (
     <RowFill style={styles.summary}>
       <Row isWrapping style={styles.title}>
@@ -64,7 +65,7 @@ export function IntakeSummary({ text }: { text: ReturnType<typeof useIntakeText>
         {text.tag !== null && <Badge label={text.tag} />}
       </Row>
       <AppText variant="detail" color="textSecondary">
-        {text.detail}
+        {[text.time, text.key].filter(Boolean).join(isLargeText ? '\n' : ' · ')}
       </AppText>
       {text.remarks.map(({ icon, color, text: remark }) => (
         <Row key={icon} gap={6}>

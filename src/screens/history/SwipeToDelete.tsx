@@ -60,6 +60,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
       ref={swipeableRef}
       enabled={isEnabled}
       overshootRight={false}
+      containerStyle={styles.container}
       renderRightActions={renderAction}
       onSwipeableOpenStartDrag={() => onSwipeChange(true)}
       onSwipeableClose={() => onSwipeChange(false)}
@@ -70,6 +71,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
   action: { width: ACTION_WIDTH, paddingLeft: spacing.chip },
   button: {
     flex: 1,

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AXIS_GUTTER } from '../../charts/AxisLabels';
 import { layOutHistory, METRIC_FIGURES, type HistoryMetric } from '../../charts/historyGeometry';
 import { FIGURE_COLORS, HistoryPlot } from '../../charts/historyPlot';
@@ -29,11 +29,14 @@ const METRIC_OPTIONS = (['range', 'accuracy'] as const).map(value => ({
 const MIN_PLOT_HEIGHT = 150;
 const SHORT_PLOT_HEIGHT = 112;
 const PLOT_ASPECT_RATIO = 2.8;
+/** The width, at the default text size, that two figures need side by side. */
+const READOUT_LINE_WIDTH = 235;
 
 /** The legend, with the values of `point`. Its height is constant, so the plot stays in position. */
 function PointReadout(props: { point: HistoryPoint; metric: HistoryMetric; time: string }) {
   const { accidentals } = useSettings();
-  const { isLargeText, isNarrow } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const fitsOneLine = useLayout().cardContentWidth >= READOUT_LINE_WIDTH * fontScale;
   return (
     <View aria-hidden style={styles.readout}>
       <AppText
@@ -44,10 +47,10 @@ function PointReadout(props: { point: HistoryPoint; metric: HistoryMetric; time:
       >
         {props.time}
       </AppText>
-      <View style={!isLargeText && styles.figureRow}>
+      <View style={fitsOneLine && styles.figureRow}>
         {METRIC_FIGURES[props.metric].map(figure => (
-          <Row key={figure} gap={6} style={isNarrow && !isLargeText && styles.stackedFigure}>
-            <LegendItem color={FIGURE_COLORS[figure]} label={historyText.figures[figure]} />
+          <Row key={figure} gap={6}>
+            <LegendItem color={FIGURE_COLORS[figure]} label={historyText.legends[figure]} />
             <AppText variant="title" isTabular style={styles.value}>
               {formatFigure(figure, props.point[figure], accidentals)}
             </AppText>
@@ -130,7 +133,6 @@ const styles = StyleSheet.create({
   chart: { gap: spacing.chip },
   readout: { gap: spacing.tight, paddingTop: 2 },
   figureRow: { flexDirection: 'row', gap: spacing.gap },
-  stackedFigure: { flex: 1, flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
   value: { minWidth: 38 },
   placeholder: { justifyContent: 'center' },
 });
