@@ -152,7 +152,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.dialog,
   },
-  content: { gap: spacing.gap, padding: spacing.screen },
+  content: { gap: spacing.gap, padding: spacing.screen, paddingBottom: spacing.chip },
   shrinking: { flexShrink: 1 },
-  actions: { gap: spacing.tight, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
+  actions: { gap: spacing.tight, paddingHorizontal: spacing.screen, paddingVertical: spacing.gap },
 });

@@ -56,7 +56,7 @@ export const permissionText = {
   requestHeadline: 'Let Ambitus hear you',
   requestMessage: 'Your range is measured from your voice, so Ambitus needs the microphone.',
   allow: 'Continue',
-  deniedHeadline: 'The microphone is off',
+  deniedHeadline: 'Microphone is off',
   deniedMessage:
     'Ambitus needs the microphone to measure your voice. Turn it on in Settings, then come back.',
   openSettings: 'Open Settings',

@@ -25,7 +25,8 @@ import { useSettings } from '../../model/hooks';
 import { CARD_INSET, spacing, useLayout } from '../../theme';
 import type { ChartPartProps } from './chartPartProps';
 
-const GAUGE_WIDTH = 114;
+const MIN_GAUGE_WIDTH = 114;
+const GAUGE_VALUE_RATIO = 0.23;
 const STRIP_HEIGHT = 18;
 
 /** Two cards share a row, unless the text is large. */
@@ -74,18 +75,20 @@ interface GaugeCardProps extends Pick<FigureCardProps, 'text' | 'onPress'> {
 function GaugeCard({ deviationCents, progress, ...cardProps }: GaugeCardProps) {
   const finalFill = deviationCents === null ? 0 : getGaugeFill(deviationCents);
   const fill = useDerivedValue(() => finalFill * progress.get());
+  const width = Math.max(MIN_GAUGE_WIDTH, Math.round(useCardWidth() / 2));
+  const fontSize = Math.round(width * GAUGE_VALUE_RATIO);
   return (
     <FigureCard {...cardProps} isCentered>
       <View>
-        <ChartCanvas width={GAUGE_WIDTH} height={getGaugeHeight(GAUGE_WIDTH)}>
-          <GaugeDrawing width={GAUGE_WIDTH} fill={deviationCents === null ? null : fill} />
+        <ChartCanvas width={width} height={getGaugeHeight(width)}>
+          <GaugeDrawing width={width} fill={deviationCents === null ? null : fill} />
         </ChartCanvas>
         <AppText
           variant="headline"
           color={getValueColor(cardProps.text)}
           align="center"
           allowFontScaling={false}
-          style={styles.gaugeValue}
+          style={[styles.gaugeValue, { fontSize, lineHeight: fontSize * 1.2 }]}
         >
           {cardProps.text.value}
         </AppText>
@@ -144,5 +147,5 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   card: { gap: 6, paddingVertical: 15 },
   centeredCard: { alignItems: 'center', gap: spacing.chip, paddingHorizontal: spacing.tight },
-  gaugeValue: { position: 'absolute', left: 0, right: 0, bottom: -3, fontSize: 26 },
+  gaugeValue: { position: 'absolute', left: 0, right: 0, bottom: -2 },
 });

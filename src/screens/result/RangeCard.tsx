@@ -90,7 +90,7 @@ function ComfortableKey({ intake, onExplain }: ChartPartProps) {
       label={`${heading}: ${keyName ? spellOutAccidentals(keyName) : describeMissingKey(intake)}`}
       accessibilityHint={resultText.explainAction}
       onPress={() => onExplain('key')}
-      style={styles.figure}
+      style={[styles.figure, styles.key]}
     >
       <AppText variant="overline" color="textSecondary">
         {heading}
@@ -110,19 +110,19 @@ function ComfortableKey({ intake, onExplain }: ChartPartProps) {
 }
 
 function ClosestVoiceType({ intake, onExplain }: ChartPartProps) {
-  const { isLargeText, isNarrow } = useLayout();
+  const { isLargeText } = useLayout();
   const range = getRange(intake);
   if (!range) {
     return null;
   }
   const name = voiceTypeText[findClosestVoiceType(range, getTessitura(intake))];
-  const align = isLargeText || isNarrow ? 'left' : 'right';
+  const align = isLargeText ? 'left' : 'right';
   return (
     <Touchable
       label={`${resultText.closestTo} ${name}`}
       accessibilityHint={resultText.explainAction}
       onPress={() => onExplain('voiceType')}
-      style={[styles.figure, align === 'left' && styles.ownLine]}
+      style={[styles.figure, isLargeText && styles.ownLine]}
     >
       <AppText variant="overline" color="textSecondary" align={align}>
         {resultText.closestTo}
@@ -142,7 +142,7 @@ export function RangeCard(props: ChartPartProps) {
     <Card>
       <RangeSummary {...props} />
       <Divider />
-      <Row isSpread isWrapping style={styles.figures}>
+      <Row isWrapping style={styles.figures}>
         <ComfortableKey {...props} />
         <ClosestVoiceType {...props} />
       </Row>
@@ -158,8 +158,9 @@ export function RangeCard(props: ChartPartProps) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.chip },
   legend: { columnGap: spacing.card, rowGap: spacing.tight },
-  figures: { alignItems: 'stretch', columnGap: 0 },
-  figure: { minHeight: sizes.touchTarget, maxWidth: '100%', gap: 2 },
+  figures: { alignItems: 'stretch' },
+  figure: { minHeight: sizes.touchTarget, gap: 2 },
+  key: { flex: 1 },
   ownLine: { width: '100%' },
   voiceType: { flexGrow: 1, justifyContent: 'center' },
   shrinking: { flexShrink: 1 },
