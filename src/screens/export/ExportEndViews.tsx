@@ -54,9 +54,7 @@ export function AudioNotKeptView() {
 
 const styles = StyleSheet.create({
   confirmation: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingVertical: spacing.section,
   },
 });

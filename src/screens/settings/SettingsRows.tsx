@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
@@ -7,8 +7,10 @@ import { Touchable } from '../../components/Touchable';
 import { sizes, spacing, useLayout, type ColorName } from '../../theme';
 import { Toggle } from './Toggle';
 
-/** The width of a stepper or segmented control, so that their edges line up. */
+/** At 100% text. The stepper and the segmented control share it, so that their edges line up. */
 const CONTROL_WIDTH = 160;
+/** At 100% text, the width of the longest title beside a control. */
+const LABEL_WIDTH = 122;
 
 /** A card of rows that are split by hairlines. */
 export function SettingsCard({ title, children }: { title: string; children: ReactNode }) {
@@ -64,12 +66,13 @@ export function ValueRow({ title, value }: { title: string; value: string }) {
 
 /** The control sits beside the label, or under it when the two do not fit on one line. */
 export function ControlRow({ children, ...label }: RowLabelProps & { children: ReactNode }) {
-  const { isNarrow, isLargeText } = useLayout();
-  const isStacked = isNarrow || isLargeText;
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const rowWidth = (LABEL_WIDTH + CONTROL_WIDTH) * scale + spacing.gap;
+  const isStacked = rowWidth > useLayout().cardContentWidth;
   return (
     <View style={isStacked ? styles.plainRow : styles.row}>
       <RowLabel {...label} />
-      <View style={!isStacked && styles.control}>{children}</View>
+      <View style={!isStacked && { width: CONTROL_WIDTH * scale }}>{children}</View>
     </View>
   );
 }
@@ -129,5 +132,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
   },
   label: { flexGrow: 1, flexShrink: 1 },
-  control: { width: CONTROL_WIDTH },
 });

@@ -6,7 +6,7 @@ import { colors, radii, sizes, spacing, useLayout } from '../../theme';
 
 const ASPECT_RATIO = CARD_PIXEL_SIZE.width / CARD_PIXEL_SIZE.height;
 /** Leaves room for the header and the buttons, so that the whole card is visible at once. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.62;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.7;
 
 interface CardPreviewProps {
   /** Null while the card is being drawn. */
