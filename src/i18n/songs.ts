@@ -30,7 +30,7 @@ export const songsText = {
   changeIntake: 'Change intake',
   chooseIntake: 'Choose an intake',
   rangeLegend: 'Your range',
-  melodyLegend: 'Melody, after the shift shown',
+  melodyLegend: 'Melody',
 
   add: 'Add',
   added: 'Added',

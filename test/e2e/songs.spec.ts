@@ -64,3 +64,22 @@ test('the intake picker scrolls above a list of 500 songs', async ({ openApp, pa
 
   await expect(page.getByText(/^For .* 4 Mar 2025, 17:40/)).toBeVisible();
 });
+
+test('Save and the field to correct stay visible in the space above a small phone’s keyboard', async ({
+  openApp,
+  page,
+}) => {
+  const app = await openApp({ songs: createSampleSongs(1) });
+  await app.openDrawerItem('Songs');
+  await page.getByRole('button', { name: /^Scarborough Fair/ }).click();
+  await page.getByLabel('Highest note').fill('H3');
+  await page.getByLabel('Title').focus();
+  // The preview has no keyboard, so the window shrinks by the height of one.
+  await page.setViewportSize({ width: 320, height: 568 - 253 });
+
+  await page.getByRole('button', { name: 'Save song' }).click();
+
+  await expect(page.getByLabel('Highest note')).toBeFocused();
+  await expect(page.getByLabel('Highest note')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Save song' })).toBeInViewport({ ratio: 1 });
+});

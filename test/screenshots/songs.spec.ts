@@ -178,6 +178,9 @@ test('a song that the server refused, and one that another device deletes', asyn
     const tombstone = { id, createdAt, updatedAt: deletedAt, syncState: 'deleted' };
     fakeApi.server.handleRequest({ ...upload, body: tombstone });
   });
+  // The server does not notify the session that sent the tombstone, so reconnect to pull it.
+  await app.setFaults({ offline: true });
+  await app.setFaults({});
   await capture(app, 'song-form-deleted-elsewhere', 'Deleted on another device');
 });
 

@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.chip,
     paddingHorizontal: spacing.tight,
   },
-  summaryText: { fontFamily: fonts.regular },
+  summaryText: { fontFamily: fonts.regular, paddingVertical: spacing.chip },
   // Half a row shows at the bottom, as the sign that the list scrolls.
   list: { maxHeight: 6.5 * sizes.row, marginHorizontal: -spacing.chip },
   option: {

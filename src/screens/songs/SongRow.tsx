@@ -9,6 +9,7 @@ import { Row, RowFill } from '../../components/Row';
 import { describeRange, formatKeyName, spellOutAccidentals } from '../../i18n/format';
 import { describeAdvice, formatStatus, songsText } from '../../i18n/songs';
 import { useSettings } from '../../model/hooks';
+import type { Accidentals } from '../../music/notes';
 import { fitSong, getMelodyRange, type Voice } from '../../music/songAdvice';
 import { shiftRange } from '../../music/songFit';
 import type { Song } from '../../records/types';
@@ -29,11 +30,7 @@ interface SongRowProps {
   voice: Voice | null;
 }
 
-function useFitDisplay({ song, voice }: SongRowProps) {
-  const { accidentals } = useSettings();
-  if (!voice) {
-    return null;
-  }
+function describeFit(song: Song, voice: Voice, accidentals: Accidentals) {
   const fittedSong = fitSong(song, voice);
   return {
     status: formatStatus(fittedSong.fit),
@@ -47,7 +44,7 @@ function useFitDisplay({ song, voice }: SongRowProps) {
 export const SongRow = memo(function SongRowContent({ song, voice }: SongRowProps) {
   const navigation = useNavigation();
   const { accidentals } = useSettings();
-  const fit = useFitDisplay({ song, voice });
+  const fit = voice && describeFit(song, voice, accidentals);
   const isRejected = song.syncState === 'rejected';
   const labelParts = [
     song.title,
