@@ -1,4 +1,5 @@
 import { convertSecondsToFrames } from './frames';
+import { restoreDoubledHolds } from './periodDoubling';
 import { countVoicedFrames, getEndMidi, getStartMidi, smoothVibrato, type Run } from './runs';
 
 /** A leap of about an octave: wider than a register break, narrower than a subharmonic. */
@@ -18,31 +19,37 @@ interface Section {
 }
 
 /**
- * The runs that belong to the glide, with vibrato smoothed out. The longest section is the glide;
- * each other section must join it, or be a register that the glide continues in.
+ * The runs that belong to the glide, with vibrato smoothed out. Every section must join the main
+ * one without a leap, or be a register that the glide continues in.
  */
 export function findGlideContour(runs: Run[]): Run[] {
-  const sections = dropExcursions(groupIntoSections(runs));
+  const sections = dropExcursions(groupIntoSections(restoreDoubledHolds(runs)));
   if (sections.length === 0) {
     return [];
   }
-  const frameCounts = sections.map(section => countVoicedFrames(section.runs));
-  const longestIndex = frameCounts.indexOf(Math.max(...frameCounts));
-  const contour = [sections[longestIndex]];
-  for (const section of sections.slice(longestIndex + 1)) {
+  const mainIndex = findMainIndex(sections);
+  const contour = [sections[mainIndex]];
+  for (const section of sections.slice(mainIndex + 1)) {
     const interval = getInterval(contour[contour.length - 1], section);
     if (!isLeap(interval) || (isSustained(section) && (interval > 0 || isGliding(section)))) {
       contour.push(section);
     }
   }
-  for (const section of sections.slice(0, longestIndex).reverse()) {
-    if (!isLeap(getInterval(section, contour[0])) || isSustained(section)) {
+  for (const section of sections.slice(0, mainIndex).reverse()) {
+    if (!isLeap(getInterval(section, contour[0]))) {
       contour.unshift(section);
     }
   }
   return contour
     .flatMap(section => section.runs)
     .map(run => ({ ...run, midis: smoothVibrato(run.midis) }));
+}
+
+/** The index of the first sustained section, or of the longest when none is sustained. */
+function findMainIndex(sections: Section[]): number {
+  const sustainedIndex = sections.findIndex(isSustained);
+  const frameCounts = sections.map(section => countVoicedFrames(section.runs));
+  return sustainedIndex >= 0 ? sustainedIndex : frameCounts.indexOf(Math.max(...frameCounts));
 }
 
 function groupIntoSections(runs: Run[]): Section[] {
@@ -68,23 +75,25 @@ function appendSection(sections: Section[], section: Section): void {
   }
 }
 
-/** Drops each section that leaps away and back and is shorter than its two neighbours together. */
 function dropExcursions(sections: Section[]): Section[] {
   const remaining: Section[] = [];
   sections.forEach((section, index) => {
     const before: Section | undefined = remaining[remaining.length - 1];
     const after: Section | undefined = sections[index + 1];
-    const isExcursion =
-      before &&
-      after &&
-      isLeap(getInterval(before, section)) &&
-      getInterval(before, section) * getInterval(section, after) < 0 &&
-      countVoicedFrames(section.runs) < countVoicedFrames([...before.runs, ...after.runs]);
-    if (!isExcursion) {
+    if (!before || !after || !isExcursion(before, section, after)) {
       appendSection(remaining, section);
     }
   });
   return remaining;
+}
+
+/** Whether `section` leaps away and back: down, as a subharmonic does, or briefly up, as a squeak. */
+function isExcursion(before: Section, section: Section, after: Section): boolean {
+  const interval = getInterval(before, section);
+  const isRoundTrip = isLeap(interval) && interval * getInterval(section, after) < 0;
+  const isShorter =
+    countVoicedFrames(section.runs) < countVoicedFrames([...before.runs, ...after.runs]);
+  return isRoundTrip && isShorter && (interval < 0 || !isSustained(section));
 }
 
 function getInterval(earlier: Section, later: Section): number {

@@ -22,8 +22,9 @@ const HUM_FREQUENCIES_HZ = [60, 100, 120];
 /** The mains frequency stays within 0.3% of its nominal value. */
 const HUM_TOLERANCE_SEMITONES = 0.05;
 
-/** No voice keeps half of its frames within one cent. */
-const MAX_MACHINE_SPREAD_SEMITONES = 0.01;
+/** No voice keeps the middle half of its frames within these spreads: 1 cent and 0.3 cent. */
+const MAX_HUM_SPREAD_SEMITONES = 0.01;
+const MAX_BEEP_SPREAD_SEMITONES = 0.003;
 
 /** A beep is short, a small part of its step, and apart from the pitch on either side of it. */
 const MAX_BEEP_FRAMES = convertSecondsToFrames(1);
@@ -54,12 +55,12 @@ function isHum(run: Run, a4Hz: number): boolean {
   const isAtMains = HUM_FREQUENCIES_HZ.some(
     humHz => Math.abs(midi - convertHzToMidi(humHz, a4Hz)) <= HUM_TOLERANCE_SEMITONES,
   );
-  return isAtMains && isMachineSteady(smoothVibrato(run.midis));
+  return isAtMains && getInterquartileRange(smoothVibrato(run.midis)) <= MAX_HUM_SPREAD_SEMITONES;
 }
 
-function isMachineSteady(midis: number[]): boolean {
+function getInterquartileRange(midis: number[]): number {
   const [lowerQuartile, upperQuartile] = getPercentiles(midis, [25, 75]);
-  return upperQuartile - lowerQuartile <= MAX_MACHINE_SPREAD_SEMITONES;
+  return upperQuartile - lowerQuartile;
 }
 
 /** A step that consists of steady tones, such as a tuning tone or a keyboard, keeps them. */
@@ -67,7 +68,7 @@ function dropBeeps(runs: Run[]): Run[] {
   const beeps = runs.filter(
     (run, index) =>
       run.midis.length <= MAX_BEEP_FRAMES &&
-      isMachineSteady(run.midis) &&
+      getInterquartileRange(run.midis) <= MAX_BEEP_SPREAD_SEMITONES &&
       isDetached(run, runs[index - 1], runs[index + 1]),
   );
   const isSmallPart = countVoicedFrames(beeps) <= MAX_BEEP_SHARE * countVoicedFrames(runs);

@@ -11,10 +11,10 @@ const FIRST_BIN = 3;
 const NOISE_GATE_FACTOR = 9;
 
 /**
- * A bin counts above this share of the frame's power (-53 dB). Weaker bins are measurable only in
- * a very quiet room, so counting them would make the centroid depend on the room.
+ * A bin counts above this share of the frame's power (-51 dB), which is where the noise gate lies
+ * under white noise 30 dB below the voice. Counting weaker bins would make a quieter room brighter.
  */
-const MIN_POWER_SHARE = 5e-6;
+const MIN_POWER_SHARE = 8e-6;
 
 /** The magnitude-weighted centroid of `powers` less `roomPowers`; 0 when no bin counts. */
 export function getCentroidHz(powers: Float32Array, roomPowers: Float32Array): number {

@@ -115,6 +115,10 @@ export const RECORDING_CONDITIONS: Record<string, Scenario> = {
 export const INTRUSIONS: Record<string, Scenario> = {
   'light period doubling': singer => addPeriodDoubling(singer, 3, 0.35),
   'deep period doubling near the extreme': singer => addPeriodDoubling(singer, 7.2, 0.8),
+  'period doubling over the whole top note': (singer, clean) => ({
+    ...addPeriodDoubling(singer, 7.9, 0.6),
+    glideDown: clean.glideDown,
+  }),
   'fry straight after the last note': addFry(0, 0.01),
   'rough fry after a pause': addFry(0.3, 0.04),
   'a 1 kHz beep in mid-glide': addBeep(1000, 4),

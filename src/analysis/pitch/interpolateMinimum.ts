@@ -1,5 +1,5 @@
 /** The interpolation reads this many values on each side of a minimum. */
-export const INTERPOLATION_RADIUS = 6;
+export const INTERPOLATION_RADIUS = 8;
 
 /** The curve is evaluated at every quarter of a lag, from one lag below to one lag above. */
 const STEPS_PER_LAG = 4;
