@@ -6,8 +6,9 @@ export const accountText = {
   title: 'Account',
 
   intro: {
-    title: 'Your history, on every device',
-    message: 'Sign in to back up your intakes and songs. Everything also works without an account.',
+    title: 'Your history,\non every device',
+    message:
+      'Back up your intakes and songs. An account is optional: everything works without one.',
     signIn: 'Sign in with email',
     hint: 'No password. We email you a code.',
   },
@@ -22,10 +23,9 @@ export const accountText = {
   email: {
     title: 'What’s your email?',
     label: 'Email address',
-    placeholder: 'you@example.com',
     hint: 'We send a six-digit code. A new address gets a new account.',
     required: 'Enter your email address.',
-    invalid: 'Enter an address like you@example.com.',
+    invalid: 'Enter an address like singer@example.com.',
     submit: 'Send code',
     submitting: 'Sending…',
   },
@@ -42,6 +42,7 @@ export const accountText = {
     resendIn: (seconds: number) => `New code in ${seconds} s`,
     changeEmail: 'Use another email',
     resent: { title: 'New code sent', message: 'The earlier code no longer works.' },
+    refused: 'The code was not accepted.',
     refusals: {
       code_incorrect: 'That code is not right. Check the newest email and try again.',
       code_expired: 'That code has expired. Send a new one.',
@@ -83,7 +84,7 @@ export const accountText = {
     ],
   },
 
-  download: { title: 'Download my data', detail: 'Your intakes and songs, as CSV files' },
+  download: { title: 'Download my data', detail: 'Intakes and songs, as CSV files' },
   signOut: {
     title: 'Sign out',
     detail: 'Your records stay on this phone',
@@ -110,7 +111,7 @@ export const accountText = {
     deleteAccount: 'Could not delete your account',
   },
   causes: {
-    unreachable: 'The server could not be reached. Check your connection and try again.',
+    unreachable: 'The server could not be reached. Check your connection.',
     timeout: 'The server took too long to answer. Try again in a moment.',
     rateLimited: (retryAfterS: number) =>
       `Too many tries. Try again in ${formatCount(Math.ceil(retryAfterS / SECONDS_PER_MINUTE), 'minute')}.`,

@@ -40,7 +40,7 @@ async function signIn(app: AppDriver, email = EMAIL) {
   await expectText(app, 'Check your email');
   const code = await app.evaluate(({ fakeApi }) => fakeApi.server.getLastCode());
   await app.page.getByLabel('Six-digit code').fill(code);
-  await expectText(app, 'You’re signed in');
+  await expectText(app, 'Signed in as');
   await expect(app.page.getByText('You’re signed in')).toBeHidden();
 }
 

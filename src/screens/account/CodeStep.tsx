@@ -45,7 +45,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
       if (refusalMessage) {
         setCode('');
         setErrorMessage(refusalMessage);
-        showErrorToast({ title: accountText.failures.signIn });
+        showErrorToast({ title: accountText.failures.signIn, message: text.refused });
       } else {
         showFailureToast(accountText.failures.signIn, error);
       }
@@ -102,12 +102,13 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         onPress={() => submit.run(code)}
       />
       <Row isWrapping style={styles.links}>
-        <Button
-          label={resendDelay.isFinished ? text.resend : text.resendIn(resendDelay.remainingS)}
-          variant="text"
-          isDisabled={!resendDelay.isFinished}
-          onPress={resendCode}
-        />
+        {resendDelay.isFinished ? (
+          <Button label={text.resend} variant="text" onPress={resendCode} />
+        ) : (
+          <AppText variant="detail" color="textSecondary" isTabular>
+            {text.resendIn(resendDelay.remainingS)}
+          </AppText>
+        )}
         <Button label={text.changeEmail} variant="text" onPress={onChangeEmail} />
       </Row>
     </Card>
@@ -122,5 +123,5 @@ const styles = StyleSheet.create({
     letterSpacing: spacing.chip,
     textAlign: 'center',
   },
-  links: { justifyContent: 'space-evenly', columnGap: spacing.screen, rowGap: 0 },
+  links: { justifyContent: 'space-evenly', columnGap: spacing.gap, rowGap: 0 },
 });

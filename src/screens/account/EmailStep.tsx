@@ -58,7 +58,6 @@ export function EmailStep({ initialEmail, onSent, onCancel }: EmailStepProps) {
       <TextField
         ref={field.ref}
         label={text.label}
-        placeholder={text.placeholder}
         hint={text.hint}
         error={fieldState.error?.message}
         value={field.value}

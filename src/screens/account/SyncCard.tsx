@@ -8,13 +8,13 @@ import { Row, RowFill } from '../../components/Row';
 import { accountText } from '../../i18n/account';
 import { formatDayAndTime } from '../../i18n/format';
 import { useAppModel, useNow } from '../../model/hooks';
-import { spacing, useLayout } from '../../theme';
+import { spacing } from '../../theme';
 import { useAccountState } from './useAccountState';
 
 const text = accountText.sync;
 
-/** A longer address is set in smaller type, so that it wraps less. */
-const MAX_LARGE_EMAIL_LENGTH = 20;
+/** An address is one long word, which breaks anywhere when it does not fit. */
+const EMAIL_MAX_FONT_SCALE = 1.6;
 
 const STATUS_ICONS = {
   idle: { name: 'cloud-check', tone: 'success' },
@@ -43,7 +43,7 @@ function StatusRow() {
 
 function FigureTile({ label, value }: { label: string; value: string }) {
   return (
-    <Tile accessible style={useLayout().isLargeText ? styles.fullTile : styles.halfTile}>
+    <Tile accessible style={styles.tile}>
       <AppText variant="bodyStrong">{value}</AppText>
       <AppText variant="detail" color="textSecondary">
         {label}
@@ -63,7 +63,7 @@ export function SyncCard({ email }: { email: string }) {
         <AppText variant="overline" color="textSecondary">
           {text.signedInAs}
         </AppText>
-        <AppText variant={email.length > MAX_LARGE_EMAIL_LENGTH ? 'bodyStrong' : 'figure'}>
+        <AppText variant="title" maxFontSizeMultiplier={EMAIL_MAX_FONT_SCALE}>
           {email}
         </AppText>
       </View>
@@ -88,6 +88,5 @@ export function SyncCard({ email }: { email: string }) {
 const styles = StyleSheet.create({
   identity: { gap: spacing.tight },
   tiles: { alignItems: 'stretch' },
-  halfTile: { flex: 1 },
-  fullTile: { width: '100%' },
+  tile: { flexGrow: 1, flexShrink: 1, minWidth: '42%' },
 });
