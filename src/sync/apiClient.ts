@@ -12,8 +12,6 @@ export type ApiPage = Schemas['IntakePage'] | Schemas['SongPage'];
 export const INTERACTIVE_TIMEOUT_MS = 10_000;
 /** For rows and archives, which can be large. */
 export const TRANSFER_TIMEOUT_MS = 30_000;
-/** The largest page that the server allows. */
-export const PAGE_SIZE = 1000;
 
 function convertError(error: unknown): unknown {
   if (isCancel(error)) {
@@ -94,7 +92,7 @@ export function createSessionApi(
     signOut: () => send<void>(204, { method: 'POST', url: '/auth/sign-out' }),
     deleteAccount: () => send<void>(204, { method: 'DELETE', url: '/account' }),
 
-    listRows: (collection: Collection, since?: string, limit = PAGE_SIZE) =>
+    listRows: (collection: Collection, since?: string, limit?: number) =>
       send<ApiPage>(200, { url: `/${collection}`, params: { since, limit }, timeout }),
     putRow: (collection: Collection, data: ApiRow) =>
       send<ApiRow>(200, { method: 'PUT', url: `/${collection}/${data.id}`, data, timeout }),

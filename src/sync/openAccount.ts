@@ -1,13 +1,11 @@
 import { Mutex } from 'async-mutex';
-import { createStore } from 'zustand/vanilla';
-import { getSession, getUserId, type Database, type Tables } from '../records/database';
+import { getSession, getUserId, type Database } from '../records/database';
 import { SINGLETON_ID } from '../records/documents';
-import type { SyncState } from '../records/types';
 import type { Services } from '../services';
 import { fetchArchive, shareArchive } from './accountArchive';
+import { createAccountStore } from './accountStore';
 import { createSessionApi, createSignInApi, requireToken } from './apiClient';
 import { ApiError, hasErrorCode } from './apiError';
-import { findDeleteRequests, findRows } from './queries';
 import {
   requeueRejectedRows,
   storeAccountDeletion,
@@ -18,32 +16,14 @@ import {
 } from './sessionChanges';
 import { normalizeCode, normalizeEmail } from './signInRules';
 import { startSyncEngine, type SyncEngine } from './syncEngine';
-import type { Account, AccountState } from './types';
-
-function readAccountState(tables: Tables): Omit<AccountState, 'status'> {
-  const session = getSession(tables);
-  if (!session) {
-    const expiredEmail = tables.expiredSession.get(SINGLETON_ID)?.email ?? null;
-    return { email: null, expiredEmail, lastSyncAt: null, pendingCount: 0, rejectedCount: 0 };
-  }
-  const { userId, email, lastSyncAt } = session;
-  const countRows = (state: SyncState) =>
-    findRows(tables.intakes, userId, state).length + findRows(tables.songs, userId, state).length;
-  return {
-    email,
-    expiredEmail: null,
-    lastSyncAt,
-    pendingCount: countRows('pending') + findDeleteRequests(tables, userId).length,
-    rejectedCount: countRows('rejected'),
-  };
-}
+import type { Account } from './types';
 
 /** Runs a sync engine for as long as `database` holds a session. */
 export function openAccount(database: Database, services: Services) {
   const { tables, transact } = database;
   const { apiTransport, tokenStore } = services;
   const signInApi = createSignInApi(apiTransport);
-  const store = createStore<AccountState>(() => ({ ...readAccountState(tables), status: 'idle' }));
+  const store = createAccountStore(database);
   /** Keeps the keychain and the stored session in step. */
   const sessionMutex = new Mutex();
   let engine: SyncEngine | null = null;
@@ -165,7 +145,6 @@ export function openAccount(database: Database, services: Services) {
 
   let knownUserId = getUserId(tables);
   const unsubscribe = database.subscribe(changes => {
-    store.setState(readAccountState(tables));
     const isDeleteAll = changes.some(
       change => change.table === 'deleteRequests' && change.document,
     );

@@ -22,6 +22,9 @@ export interface SyncContext {
   signal: Pick<AbortSignal, 'aborted'>;
 }
 
+/** The largest page that the server allows. */
+export const PAGE_SIZE = 1000;
+
 /** The same request would get these statuses again. */
 const REJECTION_STATUSES = [400, 413, 422];
 
@@ -75,7 +78,8 @@ async function pullRows(context: SyncContext, collection: Collection): Promise<v
   const cursorId = getCursorId(userId, collection);
   let hasMore = true;
   while (hasMore) {
-    const page = await api.listRows(collection, database.tables.cursors.get(cursorId)?.since);
+    const since = database.tables.cursors.get(cursorId)?.since;
+    const page = await api.listRows(collection, since, PAGE_SIZE);
     if (!Array.isArray(page.rows)) {
       throw new ApiError('unexpected_response', `GET /${collection} returned no rows property`);
     }

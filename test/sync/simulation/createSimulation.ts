@@ -96,6 +96,9 @@ export async function createSimulation() {
     const { email } = device.getAccountState();
     if (email) {
       taps.push({ email, tappedAtMs: Date.now(), device });
+      histories.forEach(history => {
+        history.isFinallyDeleted ||= history.owner === email && history.firstStoredAtMs < Infinity;
+      });
     }
     for (const id of listHeldIds(device)) {
       const history = getHistory(id);

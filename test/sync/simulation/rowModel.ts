@@ -14,7 +14,7 @@ export interface RowHistory {
   writes: Write[];
   /** When the server first stored it, by the true time. */
   firstStoredAtMs: number;
-  /** The device held it at a Delete all of its account. */
+  /** At a Delete all of its account, the server or the tapping device held it. */
   isFinallyDeleted: boolean;
 }
 
@@ -27,10 +27,10 @@ export interface DeleteAllTap {
 
 /** The labels that the row may end with; null stands for absent. Usually there is one. */
 export function getAllowedLabels(row: RowHistory, taps: DeleteAllTap[]): (string | null)[] {
-  const ownTaps = taps.filter(tap => tap.email === row.owner);
-  if (row.isFinallyDeleted || ownTaps.some(tap => row.firstStoredAtMs <= tap.tappedAtMs)) {
+  if (row.isFinallyDeleted) {
     return [null];
   }
+  const ownTaps = taps.filter(tap => tap.email === row.owner);
   const keptWrites = row.writes.filter(write => !write.isDiscardable);
   const latestMs = Math.max(...keptWrites.map(write => write.updatedAtMs));
   const labels = row.writes
