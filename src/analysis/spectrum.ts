@@ -5,7 +5,7 @@ import { SAMPLE_RATE_HZ } from './steps';
 export const BIN_COUNT = FRAME_SIZE / 2;
 export const BIN_WIDTH_HZ = SAMPLE_RATE_HZ / FRAME_SIZE;
 
-/** A spectrum costs as much as the pitch of ten frames, so one frame in 16 (186 ms) gets one. */
+/** A spectrum costs as much as the pitch of several frames, so one frame in 16 (186 ms) gets one. */
 export const SPECTRUM_INTERVAL_FRAMES = 16;
 
 function createWorkspace() {
