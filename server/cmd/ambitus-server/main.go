@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -17,7 +18,13 @@ import (
 	"ambitus/server/internal/config"
 )
 
+// The live heap is small, so with Go's default of 100 the collector runs very often under load.
+const defaultGCPercent = 400
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
 		fmt.Fprintf(os.Stderr, "invalid configuration:\n%v\n", err)

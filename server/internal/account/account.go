@@ -3,6 +3,7 @@ package account
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -39,12 +40,13 @@ FROM users WHERE id = ? FOR NO KEY UPDATE`
 // first, so their transactions commit one at a time.
 func Lock(tx *gorm.DB, userID uuid.UUID) (SyncState, error) {
 	var state SyncState
-	result := tx.Raw(LockSQL, userID.String()).Find(&state)
-	if result.Error != nil {
-		return SyncState{}, fmt.Errorf("lock user: %w", result.Error)
-	}
-	if result.RowsAffected == 0 {
+	err := tx.Raw(LockSQL, userID.String()).Row().
+		Scan(&state.LastChangedAt, &state.LiveRowCount, &state.TotalRowCount, &state.DatabaseTime)
+	if errors.Is(err, sql.ErrNoRows) {
 		return SyncState{}, ErrNotFound
+	}
+	if err != nil {
+		return SyncState{}, fmt.Errorf("lock user: %w", err)
 	}
 	return state, nil
 }

@@ -2,6 +2,7 @@ package auth
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -69,12 +70,12 @@ const FindSessionSQL = `SELECT id, user_id, expires_at FROM sessions WHERE id = 
 // failure is a different error, because clients sign out on ErrInvalidSession.
 func (s *Sessions) FindActive(ctx context.Context, sessionID uuid.UUID) (Session, error) {
 	var session Session
-	result := s.db.WithContext(ctx).Raw(FindSessionSQL, sessionID.String()).Find(&session)
-	if result.Error != nil {
-		return Session{}, fmt.Errorf("find session: %w", result.Error)
-	}
-	if result.RowsAffected == 0 {
+	err := s.db.WithContext(ctx).Raw(FindSessionSQL, sessionID.String()).Row().Scan(&session.ID, &session.UserID, &session.ExpiresAt)
+	if errors.Is(err, sql.ErrNoRows) {
 		return Session{}, ErrInvalidSession
+	}
+	if err != nil {
+		return Session{}, fmt.Errorf("find session: %w", err)
 	}
 	return session, nil
 }

@@ -15,7 +15,7 @@ import (
 
 const (
 	// Events that occur within the interval share one Redis message.
-	publishInterval   = 25 * time.Millisecond
+	publishInterval   = 100 * time.Millisecond
 	publishRetryDelay = time.Second
 	publishTimeout    = 2 * time.Second
 )

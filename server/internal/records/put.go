@@ -2,6 +2,8 @@ package records
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -50,11 +52,12 @@ func (s *Store) Put(ctx context.Context, userID uuid.UUID, collection Collection
 			return err
 		}
 		var existing Record
-		result := tx.Raw(FindSQL, userID.String(), collection, incoming.ID.String()).Find(&existing)
-		if result.Error != nil {
-			return result.Error
+		err = tx.Raw(FindSQL, userID.String(), string(collection), incoming.ID.String()).Row().
+			Scan(&existing.ID, &existing.CreatedAt, &existing.UpdatedAt, &existing.ChangedAt, &existing.Content)
+		isNew := errors.Is(err, sql.ErrNoRows)
+		if err != nil && !isNew {
+			return err
 		}
-		isNew := result.RowsAffected == 0
 		if !isNew && !incoming.UpdatedAt.After(existing.UpdatedAt) {
 			winner = existing
 			return nil
@@ -68,7 +71,7 @@ func (s *Store) Put(ctx context.Context, userID uuid.UUID, collection Collection
 		incoming.ChangedAt = getNextChangeTime(state)
 		winner, isStored = incoming, true
 		return tx.Exec(UpsertSQL,
-			userID.String(), collection, incoming.ID.String(), incoming.CreatedAt, incoming.UpdatedAt,
+			userID.String(), string(collection), incoming.ID.String(), incoming.CreatedAt, incoming.UpdatedAt,
 			state.DatabaseTime, incoming.ChangedAt, incoming.Content, liveDelta, totalDelta,
 		).Error
 	})
