@@ -4,6 +4,7 @@ import { pressButton } from '../support/renderApp';
 import { closeDevices } from '../sync/testDevice';
 import {
   buildIntakeOn,
+  expectText,
   getRow,
   openHistory,
   openSignedInHistory,
@@ -23,10 +24,6 @@ async function openCompare(
   await openHistory({ intakes: [buildIntakeOn(1, earlier), buildIntakeOn(2, later)], settings });
   await selectIntakes(2, 1);
   await pressButton(COMPARE_BUTTON);
-}
-
-function expectText(text: string | RegExp) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
 }
 
 function getTableRow(label: string) {

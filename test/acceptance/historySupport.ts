@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
 import { buildIntakeDraft } from '../../dev/sampleData/builders';
 import type { IntakeDraft } from '../../src/records/types';
@@ -50,4 +50,31 @@ export async function selectIntakes(...days: number[]): Promise<void> {
   for (const day of days) {
     await pressElement(getRow(day, 'checkbox'));
   }
+}
+
+export function listRowDays(): number[] {
+  return screen
+    .queryAllByText(/^\d+ Mar 2024, 12:00/)
+    .map(element => parseInt(element.props.children[0], 10));
+}
+
+export function expectText(text: string | RegExp) {
+  expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
+export async function runAccessibilityAction(
+  element: ReturnType<typeof getRow>,
+  actionName: string,
+) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  await advanceTime();
+}
+
+export function pressRadio(name: string) {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
+export async function deleteIntake(day: number) {
+  await runAccessibilityAction(getRow(day), 'delete');
+  await pressButton('Delete');
 }

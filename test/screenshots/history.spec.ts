@@ -64,7 +64,7 @@ test('charts and filter', async ({ openApp, page }) => {
   const app = await openApp({ intakes: createSampleHistory(8), now });
   await app.openDrawerItem('History');
   await capture(app, 'history');
-  await touchChart(page, 0.4);
+  await touchChart(page, 0.35);
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '2');
   await capture(app, 'history-point');
   await page.getByRole('radio', { name: 'Accuracy' }).click();

@@ -11,6 +11,8 @@ import { findNearestIndex } from '../../charts/historyGeometry';
 
 /** A drag that covers this distance vertically first scrolls the list instead. */
 const DRAG_THRESHOLD = 8;
+/** A finger that rests on a point picks it too. */
+const MAX_TAP_DURATION_MS = 10_000;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartScrubberProps {
@@ -46,6 +48,7 @@ export function ChartScrubber(props: ChartScrubberProps) {
   const tap = useTapGesture({
     disableReanimated: true,
     maxDistance: DRAG_THRESHOLD,
+    maxDuration: MAX_TAP_DURATION_MS,
     onActivate: selectNearestPoint,
   });
 
