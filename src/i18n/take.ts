@@ -1,6 +1,6 @@
 import type { Step } from '../analysis/steps';
-import type { RecordingFailure } from '../take/recording';
-import { formatCents, formatSigned } from './format';
+import type { TakeFailure } from '../take/types';
+import { formatCents, formatCount, formatSigned } from './format';
 
 interface StepText {
   /** In the progress pills and under the pitch trace. */
@@ -86,7 +86,7 @@ export const intakeText = {
   title: 'Intake',
   position: (stepNumber: number, stepCount: number) => `${stepNumber} / ${stepCount}`,
   describePosition: (stepNumber: number, stepCount: number) => `Step ${stepNumber} of ${stepCount}`,
-  describeCountdown: (seconds: number) => `${seconds} seconds left`,
+  describeCountdown: (seconds: number) => `${formatCount(seconds, 'second')} left`,
   next: 'Next',
   nextResult: 'Your result',
   roomHeading: 'Room level',
@@ -114,7 +114,7 @@ export const intakeText = {
   backToResult: 'Back to result',
 } as const;
 
-export const failureText: Record<RecordingFailure, { title: string; message: string }> = {
+export const failureText: Record<TakeFailure, { title: string; message: string }> = {
   microphoneUnavailable: {
     title: 'No sound from the microphone',
     message: 'Another app or a call may be using it. End that, then try again.',
@@ -130,5 +130,9 @@ export const failureText: Record<RecordingFailure, { title: string; message: str
   writeFailed: {
     title: 'The take could not be written',
     message: 'Your phone may be out of space. Free about 5 MB, then try again.',
+  },
+  analysisFailed: {
+    title: 'The take could not be analysed',
+    message: 'The fault is in Ambitus, not in your singing. Try again.',
   },
 };

@@ -166,6 +166,34 @@ describe('a retry', () => {
   });
 });
 
+describe('a retried step that fails again', () => {
+  const NARROW_TAKE = createSampleTake({ lowMidi: 55, highMidi: 57 });
+  const SILENT_GLIDE = createSampleStep('glideDown', { silentSteps: ['glideDown'] });
+
+  async function retryGlides(glideUp: Int16Array, glideDown: Int16Array) {
+    await record('retry', glideUp);
+    await play(glideDown);
+  }
+
+  beforeEach(() => record('full', NARROW_TAKE));
+
+  test('keeps its earlier audio', async () => {
+    const { glideDown } = getResult().recorded.sampleRanges;
+    await retryGlides(SILENT_GLIDE, SILENT_GLIDE);
+    expect(getResult().recorded.sampleRanges.glideDown).toEqual(glideDown);
+  });
+
+  test('reports the reason of the retry', async () => {
+    await retryGlides(SILENT_GLIDE, SILENT_GLIDE);
+    expect(getResult().invalidReasons).toEqual({ glideUp: 'tooQuiet', glideDown: 'tooQuiet' });
+  });
+
+  test('counts with its earlier recording when the other glide widens the range', async () => {
+    await retryGlides(createSampleStep('glideUp'), SILENT_GLIDE);
+    expect(getResult().draft.highestMidi).toBeCloseTo(72, 0);
+  });
+});
+
 describe('a finished take', () => {
   beforeEach(() => record('full', SUNG_TAKE));
 

@@ -7,10 +7,17 @@ import { EXPORT_DIRECTORY, type Services } from '../services';
 import { createLiveMeter } from './liveReadings';
 import { createMicrophoneCapture } from './microphoneCapture';
 import { getCompleteTake, NO_RECORDED_STEPS, type RecordedSteps } from './recordedSteps';
-import { startRecording, type Recording, type RecordingFailure } from './recording';
-import { getRetrySteps } from './retrySteps';
+import { startRecording, type Recording } from './recording';
+import { getRetrySteps, summarizeRetry } from './retrySteps';
 import { TAKE_PATH } from './takeFiles';
-import type { TakeMode, TakeProgress, TakeResult, TakeSession, TakeState } from './types';
+import type {
+  TakeFailure,
+  TakeMode,
+  TakeProgress,
+  TakeResult,
+  TakeSession,
+  TakeState,
+} from './types';
 import { createWavWriter } from './wavWriter';
 
 /** Carries a take from the first sample to a saved or discarded result. */
@@ -56,7 +63,7 @@ export function createTakeSession(services: Services, records: Records): TakeSes
     attempt = null;
   }
 
-  function fail(failure: RecordingFailure) {
+  function fail(failure: TakeFailure) {
     abandonAttempt();
     setProgress({ status: 'failed', failure });
   }
@@ -70,6 +77,21 @@ export function createTakeSession(services: Services, records: Records): TakeSes
     );
   }
 
+  function createResult(recorded: RecordedSteps, earlier: TakeResult | null, a4Hz: number) {
+    const { measurements, ...details } = earlier
+      ? summarizeRetry(recorded, earlier.recorded, a4Hz)
+      : { ...summarizeTake(getCompleteTake(recorded), a4Hz), recorded };
+    const draft: IntakeDraft = {
+      id: earlier?.draft.id ?? services.createId(),
+      createdAt: earlier?.draft.createdAt ?? new Date(services.clock.now()).toISOString(),
+      tag: earlier?.draft.tag ?? null,
+      a4Hz,
+      ...measurements,
+    };
+    return { ...details, draft, hasAudio: true, canRetry: true, isClosed: false };
+  }
+
+  /** Ends in `done` or `failed`, since the Intake screen cannot be left during `analyzing`. */
   async function finish(recorded: RecordedSteps, earlier: TakeResult | null, a4Hz: number) {
     setProgress({ status: 'analyzing' });
     try {
@@ -78,29 +100,18 @@ export function createTakeSession(services: Services, records: Records): TakeSes
       fail('writeFailed');
       return;
     }
-    attempt = null;
-    const { measurements, invalidReasons, trace } = summarizeTake(getCompleteTake(recorded), a4Hz);
-    const draft: IntakeDraft = {
-      id: earlier?.draft.id ?? services.createId(),
-      createdAt: earlier?.draft.createdAt ?? new Date(services.clock.now()).toISOString(),
-      tag: earlier?.draft.tag ?? null,
-      a4Hz,
-      ...measurements,
-    };
-    const isStored = await draftQueue.runExclusive(() => storeDraft(draft));
-    store.setState({
-      progress: { status: 'done' },
-      result: {
-        draft,
-        invalidReasons,
-        trace,
-        recorded,
-        hasAudio: true,
-        canRetry: true,
-        hasStorageFailed: !isStored,
-        isClosed: false,
-      },
-    });
+    try {
+      const result = createResult(recorded, earlier, a4Hz);
+      const isStored = await draftQueue.runExclusive(() => storeDraft(result.draft));
+      attempt = null;
+      store.setState({
+        progress: { status: 'done' },
+        result: { ...result, hasStorageFailed: !isStored },
+      });
+    } catch (error) {
+      console.error('The take could not be summarised.', error);
+      fail('analysisFailed');
+    }
   }
 
   async function start(mode: TakeMode) {

@@ -9,13 +9,15 @@ import type { RecordingFailure } from './recording';
 /** `retry` records only the invalid steps of the open result. */
 export type TakeMode = 'full' | 'retry';
 
+export type TakeFailure = RecordingFailure | 'analysisFailed';
+
 export type TakeProgress =
   | { status: 'idle' }
   | { status: 'recording'; steps: readonly Step[]; step: Step }
   | { status: 'noisyRoom'; noiseFloorDb: number }
   | { status: 'analyzing' }
   | { status: 'done' }
-  | { status: 'failed'; failure: RecordingFailure };
+  | { status: 'failed'; failure: TakeFailure };
 
 /** The outcome of the latest finished take. */
 export interface TakeResult extends Pick<TakeSummary, 'invalidReasons' | 'trace'> {
@@ -27,7 +29,7 @@ export interface TakeResult extends Pick<TakeSummary, 'invalidReasons' | 'trace'
   canRetry: boolean;
   /** True while the latest attempt to store the draft has failed. */
   hasStorageFailed: boolean;
-  /** True once the result has been saved or discarded. */
+  /** True once the result has been saved or discarded. The other fields then stop changing. */
   isClosed: boolean;
 }
 
