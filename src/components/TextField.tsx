@@ -2,6 +2,7 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, maxFontScales, radii, sizes, spacing, textStyles } from '../theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -13,6 +14,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, error, hint, style, ...inputProps }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="overline" color="textSecondary" aria-hidden>

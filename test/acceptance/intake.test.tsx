@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createSineTone } from '../../dev/fakes/FakePcmSource';
+import * as summaryModule from '../../src/analysis/summarizeTake';
 import * as screenModule from '../../src/components/Screen';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { launchAndSing } from './takeActions';
@@ -80,6 +81,12 @@ describe('a room above -45 dBFS', () => {
     expect(screen.getByText('Room too noisy')).toBeOnTheScreen();
   });
 
+  test('is announced to a screen reader', async () => {
+    await singInNoisyRoom();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Room too noisy');
+  });
+
   test('resumes at the vowel on Continue', async () => {
     await singInNoisyRoom();
 
@@ -116,6 +123,19 @@ test('a microphone that delivers nothing is reported with its remedy', async () 
   await advanceTime(3000);
 
   expect(screen.getByText(/Another app or a call may be using it/)).toBeOnTheScreen();
+});
+
+test('an exception in the summary ends the take with a message and no file', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(summaryModule, 'summarizeTake').mockImplementationOnce(() => {
+    throw new Error('summarizeTake failed on demand');
+  });
+
+  const { services } = await launchAndSing();
+
+  expect(screen.getByText('The take could not be analysed')).toBeOnTheScreen();
+  expect(services.files.listPaths()).toEqual([]);
+  expect(logError).toHaveBeenCalledTimes(1);
 });
 
 test('a second take shows its own result', async () => {

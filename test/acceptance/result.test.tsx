@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildIntakeDraft } from '../../dev/sampleData/builders';
 import { SUNG_STEPS } from '../../src/analysis/steps';
 import { advanceTime, pressButton, pressElement, renderApp } from '../support/renderApp';
@@ -68,6 +69,18 @@ describe('a take with silent glides', () => {
   });
 });
 
+test('a take with no figure offers only a new take once a write of its retry has failed', async () => {
+  const app = await launchAndSing({ singer: { silentSteps: SUNG_STEPS } });
+  app.services.files.failOnce('append');
+  await pressButton('Retry');
+  await app.playTake();
+
+  await pressButton('Back to result');
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Start a new take' })).toBeOnTheScreen();
+});
+
 describe('leaving Result', () => {
   test.each(['Save', 'Back'])('by %s stores the intake', async buttonName => {
     await launchAndSing();
@@ -88,6 +101,18 @@ describe('leaving Result', () => {
     await advanceTime();
 
     expect(services.keyValueStore.entries.size).toBe(1);
+  });
+
+  test('by Save reaches Home although another action is pressed during a slow write', async () => {
+    const { services } = await launchAndSing();
+    services.keyValueStore.suspend('writeMany');
+    await pressButton('Save');
+
+    await pressButton('Find songs');
+    services.keyValueStore.clearFaults();
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: HOME_RANGE })).toBeOnTheScreen();
   });
 
   test('by Discard leaves no trace', async () => {
@@ -181,6 +206,16 @@ describe('the tag', () => {
 
     expect(screen.getByText('A tag can have at most 30 characters.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('x'.repeat(31))).toBeOnTheScreen();
+  });
+
+  test('that is refused has its error announced', async () => {
+    await openSavedResult();
+
+    await typeTag(' ');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Type a tag first.',
+    );
   });
 
   test('is cleared by a second press', async () => {

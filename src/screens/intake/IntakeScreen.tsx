@@ -5,11 +5,13 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { commonText } from '../../i18n/common';
 import { failureText, intakeText } from '../../i18n/take';
 import { useAppModel, useTakeState } from '../../model/hooks';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/useGoBack';
+import type { TakeProgress } from '../../take/types';
 import { colors, spacing } from '../../theme';
 import { StepGuide } from './StepGuide';
 
@@ -19,6 +21,14 @@ function CenteredScreen({ children }: { children?: ReactNode }) {
       <View style={styles.centered}>{children}</View>
     </Screen>
   );
+}
+
+/** Why the microphone has stopped early. While it records, speech would enter the take. */
+function getStopAnnouncement(progress: TakeProgress): string | undefined {
+  if (progress.status === 'failed') {
+    return failureText[progress.failure].title;
+  }
+  return progress.status === 'noisyRoom' ? intakeText.noisyTitle : undefined;
 }
 
 export function IntakeScreen({ navigation, route }: RootScreenProps<'Intake'>) {
@@ -36,6 +46,8 @@ export function IntakeScreen({ navigation, route }: RootScreenProps<'Intake'>) {
     setHasStarted(true);
     return take.cancel;
   }, [take, mode]);
+
+  useAnnouncement(getStopAnnouncement(progress));
 
   // A complete take always reaches its result.
   usePreventRemove(progress.status === 'analyzing', () => undefined);

@@ -59,7 +59,7 @@ export function PartlyValidCard({
   );
 }
 
-/** Stands in for the chart when a take has no figure. Its Retry is in the screen's footer. */
+/** Stands in for the chart when a take has no figure. The main action is in the screen's footer. */
 export function NothingValidCard({ result, onNewTake }: InvalidStepsCardProps) {
   return (
     <EmptyState
@@ -68,7 +68,7 @@ export function NothingValidCard({ result, onNewTake }: InvalidStepsCardProps) {
       message={resultText.nothingValidMessage}
     >
       <InvalidSteps invalidReasons={result.invalidReasons} />
-      <Button label={resultText.newTake} variant="text" onPress={onNewTake} />
+      {result.canRetry && <Button label={resultText.newTake} variant="text" onPress={onNewTake} />}
     </EmptyState>
   );
 }

@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hasAnyFigure } from '../../analysis/summarizeTake';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/Dialog';
@@ -40,6 +40,14 @@ export function ResultScreen({ navigation }: RootScreenProps<'Result'>) {
   });
   usePreventRemove(true, ({ data }) => saveAndLeave.run(data.action));
 
+  const discardAndLeave = useExclusiveAction(async () => {
+    if (await reportFailedWrite(take.discard(), resultText.discardFailed)) {
+      goBack();
+    }
+  });
+  // A screen that opened during the write would be the one that going back closes.
+  const isLeaving = saveAndLeave.isRunning || discardAndLeave.isRunning;
+
   if (!result) {
     return null;
   }
@@ -48,76 +56,69 @@ export function ResultScreen({ navigation }: RootScreenProps<'Result'>) {
   const retry = () => navigation.navigate('Intake', { mode: 'retry' });
   const startNewTake = () => navigation.isFocused() && navigation.replace('Ready');
 
-  async function discard() {
-    if (await reportFailedWrite(take.discard(), resultText.discardFailed)) {
-      goBack();
+  function renderPrimaryButton(canRetry: boolean) {
+    if (hasFigures) {
+      return <Button label={commonText.save} icon="check" onPress={goBack} style={styles.fill} />;
     }
+    return canRetry ? (
+      <Button label={resultText.retry} icon="rotate-ccw" onPress={retry} style={styles.fill} />
+    ) : (
+      <Button label={resultText.newTake} onPress={startNewTake} style={styles.fill} />
+    );
   }
 
   return (
-    <Screen
-      title={resultText.title}
-      leading="back"
-      trailing={hasFigures && <ShareButton intake={draft} />}
-      hasFooterDivider
-      footer={
-        <>
-          <Row gap={spacing.gap}>
-            <Button
-              label={resultText.discard}
-              variant="dangerText"
-              onPress={hasFigures ? () => setIsConfirmingDiscard(true) : discard}
-              style={styles.discard}
-            />
-            {hasFigures ? (
+    <View collapsable={false} style={[styles.fill, isLeaving && styles.untouchable]}>
+      <Screen
+        title={resultText.title}
+        leading="back"
+        trailing={hasFigures && <ShareButton intake={draft} />}
+        hasFooterDivider
+        footer={
+          <>
+            <Row gap={spacing.gap}>
               <Button
-                label={commonText.save}
-                icon="check"
-                onPress={goBack}
-                style={styles.primary}
+                label={resultText.discard}
+                variant="dangerText"
+                onPress={hasFigures ? () => setIsConfirmingDiscard(true) : discardAndLeave.run}
+                style={styles.discard}
               />
-            ) : (
-              <Button
-                label={resultText.retry}
-                icon="rotate-ccw"
-                isDisabled={!result.canRetry}
-                onPress={retry}
-                style={styles.primary}
-              />
+              {renderPrimaryButton(result.canRetry)}
+            </Row>
+            <PracticeNotice />
+          </>
+        }
+      >
+        {hasFigures ? (
+          <>
+            {result.hasStorageFailed && (
+              <Notice icon="circle-alert" tone="danger" {...resultText.saveFailed} />
             )}
-          </Row>
-          <PracticeNotice />
-        </>
-      }
-    >
-      {hasFigures ? (
-        <>
-          {result.hasStorageFailed && (
-            <Notice icon="circle-alert" tone="danger" {...resultText.saveFailed} />
-          )}
-          <PartlyValidCard result={result} onRetry={retry} onNewTake={startNewTake} />
-          <IntakeChart intake={draft} />
-          <TraceCard trace={result.trace} />
-          <TagEditor tag={draft.tag} onChange={take.setTag} />
-          <ResultActions intake={draft} hasAudio={result.hasAudio} />
-        </>
-      ) : (
-        <NothingValidCard result={result} onNewTake={startNewTake} />
-      )}
-      <ConfirmDialog
-        isVisible={isConfirmingDiscard}
-        title={resultText.discardTitle}
-        message={resultText.discardMessage}
-        confirmLabel={resultText.confirmDiscard}
-        cancelLabel={resultText.keep}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onConfirm={discard}
-      />
-    </Screen>
+            <PartlyValidCard result={result} onRetry={retry} onNewTake={startNewTake} />
+            <IntakeChart intake={draft} />
+            <TraceCard trace={result.trace} />
+            <TagEditor tag={draft.tag} onChange={take.setTag} />
+            <ResultActions intake={draft} hasAudio={result.hasAudio} />
+          </>
+        ) : (
+          <NothingValidCard result={result} onNewTake={startNewTake} />
+        )}
+        <ConfirmDialog
+          isVisible={isConfirmingDiscard}
+          title={resultText.discardTitle}
+          message={resultText.discardMessage}
+          confirmLabel={resultText.confirmDiscard}
+          cancelLabel={resultText.keep}
+          onClose={() => setIsConfirmingDiscard(false)}
+          onConfirm={discardAndLeave.run}
+        />
+      </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   discard: { paddingHorizontal: spacing.gap },
-  primary: { flex: 1 },
+  fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
 });
