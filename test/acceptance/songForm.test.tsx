@@ -10,6 +10,7 @@ import {
   type RenderedApp,
 } from '../support/renderApp';
 import { closeDevices, EMAIL, launchDevice, type TestDevice } from '../sync/testDevice';
+import { enterCode, sendCode } from './accountSteps';
 
 const SONG = buildSong({ title: 'Tonight', artist: 'Traditional' });
 
@@ -214,6 +215,15 @@ describe('a stored song', () => {
     expectText('Add a song you sing');
   });
 
+  test('is not reported as deleted on another device while it is being deleted', async () => {
+    app.services.keyValueStore.suspend('removeMany');
+    await pressButton('Delete song');
+
+    await pressButton('Delete');
+
+    expect(screen.queryByText('Deleted on another device')).toBeNull();
+  });
+
   test('stays when the deletion is cancelled', async () => {
     await pressButton('Delete song');
     await pressButton('Cancel');
@@ -239,10 +249,8 @@ describe('signed in', () => {
   async function signIn() {
     await app.openDrawerItem('Account');
     await pressButton('Sign in with email');
-    await typeText('Email address', EMAIL);
-    await pressButton('Send code');
-    await typeText('Six-digit code', app.api.server.getLastCode()!);
-    await advanceTime();
+    await sendCode(EMAIL);
+    await enterCode(app);
   }
 
   /** Runs `change` on a second device of the account, and lets both devices sync. */

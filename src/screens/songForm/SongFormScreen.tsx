@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/Dialog';
@@ -42,10 +43,13 @@ export function SongFormScreen({ navigation, route }: RootScreenProps<'SongForm'
   const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
   const discardGuard = useDiscardGuard(hasChanges);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  // The song leaves the store before its deletion resolves and the screen closes.
+  const [isDeleting, setIsDeleting] = useState(false);
+  const isDeletedElsewhere = songId !== undefined && !song && !isDeleting;
 
   async function saveSong(values: SongFormValues) {
-    // The button accepts presses until the closing transition ends.
-    if (!navigation.isFocused()) {
+    // The button accepts presses during a deletion and until the closing transition ends.
+    if (!navigation.isFocused() || isDeleting) {
       return;
     }
     const content = convertToSongContent(values);
@@ -56,10 +60,18 @@ export function SongFormScreen({ navigation, route }: RootScreenProps<'SongForm'
     }
   }
 
+  function openDeleteDialog() {
+    Keyboard.dismiss();
+    setIsConfirmingDelete(true);
+  }
+
   async function deleteSong(id: string) {
+    setIsDeleting(true);
     if (await reportFailedWrite(records.deleteSong(id), songFormText.deleteFailed)) {
       showSuccessToast(songFormText.deleted);
       discardGuard.leaveWithoutAsking();
+    } else {
+      setIsDeleting(false);
     }
   }
 
@@ -73,7 +85,7 @@ export function SongFormScreen({ navigation, route }: RootScreenProps<'SongForm'
             icon="trash-2"
             color="danger"
             label={songFormText.deleteSong}
-            onPress={() => setIsConfirmingDelete(true)}
+            onPress={openDeleteDialog}
           />
         )
       }
@@ -82,9 +94,9 @@ export function SongFormScreen({ navigation, route }: RootScreenProps<'SongForm'
         <Button label={songFormText.save} icon="check" onPress={form.handleSubmit(saveSong)} />
       }
     >
-      {songId && !song ? (
+      {isDeletedElsewhere && (
         <Notice icon="triangle-alert" tone="warning" {...songFormText.deletedElsewhere} />
-      ) : null}
+      )}
       <FormProvider {...form}>
         <Card>
           <FormTextField
