@@ -1,7 +1,7 @@
 import type { NoteRange } from './notes';
 
 /** The largest transposition that a status reports, in semitones. */
-export const MAX_STATUS_SHIFT = 6;
+const MAX_STATUS_SHIFT = 6;
 
 export interface SongFit {
   /** `nearFit`: after `shift`, the lowest note is one semitone below the range. */

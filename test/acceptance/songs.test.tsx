@@ -13,6 +13,8 @@ import {
   renderApp,
   type RenderAppOptions,
 } from '../support/renderApp';
+import { mockBackButton } from './backButton';
+import { launchAndSing } from './takeActions';
 
 const A3_TO_C5 = buildIntakeDraft({
   lowestMidi: 57,
@@ -169,10 +171,7 @@ describe('the intake', () => {
 
 describe('Find songs', () => {
   test('uses a result that is not saved yet', async () => {
-    const app = await renderApp({ intakes: [A3_TO_C5], songs: [buildSong()] });
-    await pressButton('Start intake');
-    await pressButton('Begin');
-    await app.playTake();
+    await launchAndSing({}, { intakes: [A3_TO_C5], songs: [buildSong()] });
 
     await pressButton('Find songs');
 
@@ -220,6 +219,19 @@ describe('search', () => {
     await pressButton('Clear search');
 
     expect(listSongTitles()).toEqual(['Déjà Vu', 'Silent Night']);
+  });
+
+  describe('on Android', () => {
+    const pressBack = mockBackButton();
+
+    test('the back button closes the search and stays on Songs', async () => {
+      await openSongs({ songs });
+      await search('night');
+
+      await pressBack();
+
+      expect(listSongTitles()).toEqual(['Déjà Vu', 'Silent Night']);
+    });
   });
 });
 

@@ -3,26 +3,14 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Icon } from '../../components/Icon';
-import { Row, RowFill } from '../../components/Row';
+import { RowFill } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { commonText } from '../../i18n/common';
-import { formatDayAndTime, spellOutAccidentals } from '../../i18n/format';
+import { spellOutAccidentals } from '../../i18n/format';
 import { songsText } from '../../i18n/songs';
-import { useNow, useSettings } from '../../model/hooks';
-import { formatNoteRange } from '../../music/notes';
 import type { IntakeDraft } from '../../records/types';
-import { colors, fonts, radii, sizes, spacing } from '../../theme';
-import { getIntakeVoice } from './intakeVoice';
-
-function useIntakeText(intake: IntakeDraft) {
-  const { a4Hz, accidentals } = useSettings();
-  const nowMs = useNow();
-  const voice = getIntakeVoice(intake, a4Hz);
-  return {
-    range: voice ? formatNoteRange(voice.range, accidentals) : '',
-    time: formatDayAndTime(intake.createdAt, nowMs),
-  };
-}
+import { colors, radii, sizes, spacing } from '../../theme';
+import { useIntakeCaption } from './useIntakeCaption';
 
 interface IntakeOptionProps {
   intake: IntakeDraft;
@@ -31,7 +19,7 @@ interface IntakeOptionProps {
 }
 
 function IntakeOption({ intake, isSelected, onPress }: IntakeOptionProps) {
-  const { range, time } = useIntakeText(intake);
+  const { range, time } = useIntakeCaption(intake);
   const detail = intake.tag === null ? time : `${time} · ${intake.tag}`;
   return (
     <Touchable
@@ -101,43 +89,7 @@ export function IntakePicker({
   );
 }
 
-interface IntakeSummaryProps {
-  intake: IntakeDraft;
-  canChange: boolean;
-  onChange(): void;
-}
-
-/** Names the intake that songs are fitted to. */
-export function IntakeSummary({ intake, canChange, onChange }: IntakeSummaryProps) {
-  const { range, time } = useIntakeText(intake);
-  return (
-    <Row style={styles.summary}>
-      <RowFill>
-        <AppText variant="label" style={styles.summaryText}>
-          {songsText.forRange}
-          <AppText variant="label">{range}</AppText>
-          {` · ${time}`}
-        </AppText>
-      </RowFill>
-      {canChange && (
-        <Button
-          label={songsText.change}
-          accessibleLabel={songsText.changeIntake}
-          variant="text"
-          onPress={onChange}
-        />
-      )}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  summary: {
-    minHeight: sizes.touchTarget,
-    marginVertical: -spacing.chip,
-    paddingHorizontal: spacing.tight,
-  },
-  summaryText: { fontFamily: fonts.regular, paddingVertical: spacing.chip },
   // Half a row shows at the bottom, as the sign that the list scrolls.
   list: { maxHeight: 6.5 * sizes.row, marginHorizontal: -spacing.chip },
   option: {

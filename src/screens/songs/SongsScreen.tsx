@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useCallback, useMemo, useState } from 'react';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -10,6 +10,7 @@ import { useSongs } from '../../model/hooks';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { IntakeDraft } from '../../records/types';
 import { spacing } from '../../theme';
+import { ChosenIntakeRow } from './ChosenIntakeRow';
 import {
   NoMatchState,
   NoRangeNotice,
@@ -17,13 +18,14 @@ import {
   NoSongsState,
   NoSuggestionState,
 } from './emptyStates';
-import { IntakePicker, IntakeSummary } from './IntakePicker';
+import { IntakePicker } from './IntakePicker';
 import { hasRange } from './intakeVoice';
 import { RangeBarLegend } from './RangeBar';
 import { SongRow } from './SongRow';
 import { createSongMatcher } from './songSearch';
 import { SongsToolbar, type SongsTab } from './SongsToolbar';
 import { SuggestionRow } from './SuggestionRow';
+import { useBackButton } from './useBackButton';
 import { useIntakeChoice } from './useIntakeChoice';
 import { useSongItems, type SongItem } from './useSongItems';
 
@@ -42,11 +44,18 @@ function SongsView({ displayedIntake }: { displayedIntake?: IntakeDraft }) {
     const isMatch = createSongMatcher(query ?? '');
     return items.filter(item => isMatch(item.song));
   }, [items, query]);
+  const closeSearch = useCallback(() => setQuery(null), []);
+  useBackButton(query !== null, closeSearch);
+
+  function openIntakePicker() {
+    Keyboard.dismiss();
+    setIsChoosingIntake(true);
+  }
 
   function addSong() {
     // The form returns to a list that shows the new song.
     setTab('mySongs');
-    setQuery(null);
+    closeSearch();
     navigation.navigate('SongForm', {});
   }
 
@@ -60,7 +69,7 @@ function SongsView({ displayedIntake }: { displayedIntake?: IntakeDraft }) {
 
   function renderEmptyState() {
     if (items.length > 0) {
-      return <NoMatchState onClear={() => setQuery(null)} />;
+      return <NoMatchState onClear={closeSearch} />;
     }
     if (tab === 'mySongs') {
       return <NoSongsState onAdd={addSong} onSuggest={() => setTab('suggestions')} />;
@@ -90,10 +99,10 @@ function SongsView({ displayedIntake }: { displayedIntake?: IntakeDraft }) {
         />
       )}
       {intake && (
-        <IntakeSummary
+        <ChosenIntakeRow
           intake={intake}
           canChange={intakes.length > 1}
-          onChange={() => setIsChoosingIntake(true)}
+          onChange={openIntakePicker}
         />
       )}
       {!intake && items.length > 0 && <NoRangeNotice isAboveResult={isAboveResult} />}
@@ -124,6 +133,7 @@ function SongsView({ displayedIntake }: { displayedIntake?: IntakeDraft }) {
         ListFooterComponent={voice && matchingItems.length > 0 ? footer : null}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
       />
       <IntakePicker
         isVisible={isChoosingIntake}
