@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { WaveFile } from 'wavefile';
 import type { ExportedFile } from '../../dev/fakes/fileExporter';
+import { createFakeClock } from '../../dev/fakes/system';
 import type { PlayTakeOptions } from '../../dev/fakes/takePlayer';
 import { createSampleStep } from '../../dev/voice/sampleTake';
 import { TAKE_PATH } from '../../src/take/takeFiles';
-import { advanceTime, pressButton, renderApp, type RenderedApp } from '../support/renderApp';
+import { advanceTime, pressButton, type RenderedApp } from '../support/renderApp';
+import { launchAndSing } from './takeActions';
 
 const FILE_NAMES = [
   'range_low_2024-05-03.wav',
@@ -23,11 +25,9 @@ const SILENT_GLIDE = createSampleStep('glideUp', { silentSteps: ['glideUp'] });
 let app: RenderedApp;
 
 async function recordTake(steps: PlayTakeOptions['steps'] = {}) {
-  app = await renderApp();
-  app.services.clock.setTime(new Date(2024, 4, 3, 18, 40).getTime());
-  await pressButton('Start');
-  await pressButton('Begin');
-  await app.playTake({ steps: { ...STEP_SAMPLES, ...steps } });
+  const clock = createFakeClock();
+  clock.setTime(new Date(2024, 4, 3, 18, 40).getTime());
+  app = await launchAndSing({ steps: { ...STEP_SAMPLES, ...steps } }, { services: { clock } });
 }
 
 async function openExport(steps?: PlayTakeOptions['steps']) {

@@ -10,6 +10,7 @@ import {
   type RenderAppOptions,
   type RenderedApp,
 } from '../support/renderApp';
+import { enterCode, sendCode } from './accountSteps';
 
 const RECORDS = {
   intakes: [buildIntakeDraft(), buildIntakeDraft(), buildIntakeDraft()],
@@ -197,10 +198,8 @@ describe('Delete all', () => {
   test('signed in, says that the account’s copies are deleted', async () => {
     await app.openDrawerItem('Account');
     await pressButton('Sign in with email');
-    fireEvent.changeText(screen.getByLabelText('Email address'), 'singer@example.com');
-    await pressButton('Send code');
-    fireEvent.changeText(screen.getByLabelText('Six-digit code'), app.api.server.getLastCode());
-    await advanceTime();
+    await sendCode('singer@example.com');
+    await enterCode(app);
     await app.openDrawerItem('Settings');
 
     await pressButton('Delete all records');

@@ -8,6 +8,7 @@ import {
   type RenderAppOptions,
   type RenderedApp,
 } from '../support/renderApp';
+import { launchAndSing } from './takeActions';
 
 const CREATED_AT = new Date(2024, 4, 3, 18, 40).toISOString();
 const CARD_FILE = { name: 'ambitus_2024-05-03.png', mimeType: 'image/png' };
@@ -99,10 +100,7 @@ test('a card that could not be drawn can be tried again', async () => {
 });
 
 test('sharing the card of an open result keeps its audio', async () => {
-  app = await renderApp();
-  await pressButton('Start');
-  await pressButton('Begin');
-  await app.playTake();
+  app = await launchAndSing();
   await pressButton('Share card');
 
   await pressButton('Share');

@@ -1,5 +1,6 @@
 import { WaveFile } from 'wavefile';
 import { createSampleStep } from '../../dev/voice/sampleTake';
+import { recordTake } from '../support/browser/intakeActions';
 import { expect, test } from '../support/playwright';
 
 test('the saved clips hold the samples that were sung', async ({ openApp, page }) => {
@@ -9,9 +10,7 @@ test('the saved clips hold the samples that were sung', async ({ openApp, page }
     phrase: createSampleStep('phrase'),
   };
   const app = await openApp({ now: '2024-05-03T18:40:00Z' });
-  await page.getByRole('button', { name: 'Start' }).click();
-  await page.getByRole('button', { name: 'Begin' }).click();
-  await app.playTake({ steps });
+  await recordTake(app, { steps });
 
   await page.getByRole('button', { name: 'Export clips' }).click();
   await page.getByRole('button', { name: 'Save to folder' }).click();
@@ -37,9 +36,7 @@ test.describe('far from UTC', () => {
 
   test('the file names have the local date', async ({ openApp, page }) => {
     const app = await openApp({ now: '2024-05-03T18:40:00Z' });
-    await page.getByRole('button', { name: 'Start' }).click();
-    await page.getByRole('button', { name: 'Begin' }).click();
-    await app.playTake();
+    await recordTake(app);
 
     await page.getByRole('button', { name: 'Export clips' }).click();
 

@@ -1,4 +1,5 @@
 import type { PlayTakeOptions } from '../../dev/fakes/takePlayer';
+import { recordTake } from '../support/browser/intakeActions';
 import { expect, test, type AppDriver } from '../support/playwright';
 
 const NOW = '2026-05-03T18:40:00Z';
@@ -12,9 +13,7 @@ function expectText({ page }: AppDriver, text: string) {
 }
 
 async function openExport(app: AppDriver, take?: PlayTakeOptions) {
-  await pressButton(app, 'Start');
-  await pressButton(app, 'Begin');
-  await app.playTake(take);
+  await recordTake(app, take);
   await pressButton(app, 'Export clips');
   await expectText(app, 'Where they go');
 }
