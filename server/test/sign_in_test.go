@@ -161,6 +161,20 @@ func TestMailTaskHoldsOnlyTheRequestID(t *testing.T) {
 	assert.NotContains(t, tasks[0].LastErr, refusedCode)
 }
 
+func TestRefusedMailIsLoggedWithoutItsAddressOrCode(t *testing.T) {
+	server := startServer(t, nil)
+	server.smtp.isFailing.Store(true)
+
+	server.newClient().postCodeRequest(singerEmail).requireStatus(202)
+
+	refusedCode := receiveValue(t, server.smtp.refusedMessages).code
+	waitUntil(t, "the failure is logged", func() bool { return strings.Contains(server.logs.String(), "task failed") })
+	logs := server.logs.String()
+	assert.Contains(t, logs, "SMTP status 451")
+	assert.NotContains(t, logs, singerEmail)
+	assert.NotRegexp(t, `[^.\w]`+refusedCode+`\b`, logs)
+}
+
 func TestMailIsRetriedAfterAnSMTPFailure(t *testing.T) {
 	server := startServer(t, nil)
 	server.smtp.isFailing.Store(true)

@@ -84,7 +84,8 @@ func (s *smtpSession) Data(data io.Reader) error {
 	message := mailMessage{recipients: s.recipients, header: parsed.Header, code: string(codePattern.Find(body))}
 	if s.server.isFailing.Load() {
 		s.server.refusedMessages <- message
-		return &smtp.SMTPError{Code: 451, Message: "try again later"}
+		// Real servers quote the address in a refusal, and content filters quote the subject.
+		return &smtp.SMTPError{Code: 451, Message: "deferred for " + s.recipients[0] + ": " + parsed.Header.Get("Subject")}
 	}
 	s.server.messages <- message
 	return nil

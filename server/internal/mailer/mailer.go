@@ -3,6 +3,7 @@ package mailer
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -52,9 +53,19 @@ func (m *Mailer) SendSignInCode(ctx context.Context, email, code string) error {
 	}
 	// A retry replaces the code, so a failed QUIT after an accepted message must not cause one.
 	if err := client.DialAndSendWithContext(ctx, message); err != nil && !message.IsDelivered() {
-		return fmt.Errorf("send sign-in mail: %w", err)
+		return fmt.Errorf("send sign-in mail: %w", redactSendError(err))
 	}
 	return nil
+}
+
+// redactSendError drops the text of the SMTP reply, which can quote the address and the subject with
+// its code. A task's error is logged and stored in Redis.
+func redactSendError(err error) error {
+	var sendError *mail.SendError
+	if !errors.As(err, &sendError) {
+		return err
+	}
+	return fmt.Errorf("%s: SMTP status %d, enhanced status %q", sendError.Reason, sendError.ErrorCode(), sendError.EnhancedStatusCode())
 }
 
 func (m *Mailer) getClientOptions() []mail.Option {
