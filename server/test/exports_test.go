@@ -212,6 +212,24 @@ func TestBuildThatRunsDuringDeleteAllLeavesNoArchive(t *testing.T) {
 	assert.Empty(t, server.listArchives())
 }
 
+func TestBuildThatLosesItsConnectionBeforeDeleteAllLeavesNoArchive(t *testing.T) {
+	server := startServer(t, nil)
+	device := server.signIn(singerEmail)
+	files := pausingFs{Fs: server.openExportDirectory(), paused: make(chan struct{}), resumed: make(chan struct{})}
+	_, build := server.createPendingExport(device, files)
+	buildResult := runInBackground(build)
+	receiveValue(t, files.paused)
+	server.executeSQL(`SELECT pg_terminate_backend(pid) FROM pg_locks
+		WHERE relation = 'exports'::regclass AND mode = 'RowExclusiveLock'
+		AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`)
+	device.deleteAllNow()
+
+	close(files.resumed)
+
+	require.Error(t, receiveValue(t, buildResult))
+	assert.Empty(t, server.listArchives())
+}
+
 func TestExportFailsIfItsDirectoryIsGone(t *testing.T) {
 	directory := filepath.Join(t.TempDir(), "exports")
 	device := startServer(t, variables{"EXPORT_DIRECTORY": directory}).signIn(singerEmail)

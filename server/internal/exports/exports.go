@@ -44,8 +44,8 @@ type Queue interface {
 	EnqueueExport(ctx context.Context, exportID uuid.UUID) error
 }
 
-// Service manages exports. An archive is written or removed only while its row is locked, so a
-// build that finishes after a deletion leaves no file.
+// Service manages exports. A build holds its row's lock and keeps its archive only if it commits,
+// so a build that finishes after a deletion leaves no file.
 type Service struct {
 	db    *gorm.DB
 	files afero.Fs
@@ -108,7 +108,8 @@ func (s *Service) OpenArchive(ctx context.Context, userID, exportID uuid.UUID) (
 
 // Build writes the archive of a pending export. It does nothing if the export was removed.
 func (s *Service) Build(ctx context.Context, exportID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	isWriteStarted := false
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The update locks the row. Readers see the new status only after the file is complete.
 		var export Export
 		result := selectPending(tx.Model(&export), exportID).Clauses(clause.Returning{}).Update("status", api.ExportStatusReady)
@@ -127,8 +128,14 @@ func (s *Service) Build(ctx context.Context, exportID uuid.UUID) error {
 		if err != nil {
 			return err
 		}
+		isWriteStarted = true
 		return afero.WriteFile(s.files, getArchiveName(exportID), archive, archiveFileMode)
 	})
+	if err != nil && isWriteStarted {
+		// A timeout or a lost connection releases the lock, so a deletion may have preceded the write.
+		return errors.Join(err, s.removeArchive(exportID))
+	}
+	return err
 }
 
 // MarkFailed ends a pending export whose build will not be retried.
