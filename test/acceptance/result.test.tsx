@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { buildIntakeDraft } from '../../dev/sampleData/builders';
 import { SUNG_STEPS } from '../../src/analysis/steps';
+import * as traceCardModule from '../../src/screens/result/TraceCard';
 import { advanceTime, pressButton, pressElement, renderApp } from '../support/renderApp';
+import { mockBackButton } from './backButton';
 import { launchAndSing } from './takeActions';
 
 const NOTICE = 'A practice tool, not a medical device. Not for diagnosis or treatment.';
@@ -143,6 +145,41 @@ describe('leaving Result', () => {
 
     expect(screen.getByRole('button', { name: HOME_RANGE })).toBeOnTheScreen();
   });
+});
+
+describe('the Android back button', () => {
+  const pressBackButton = mockBackButton();
+
+  test('saves the intake on Result', async () => {
+    await launchAndSing();
+
+    await pressBackButton();
+
+    expect(screen.getByRole('button', { name: HOME_RANGE })).toBeOnTheScreen();
+  });
+
+  test('returns from a Retry to the earlier result', async () => {
+    await singWithoutGlides();
+    await pressButton('Retry');
+
+    await pressBackButton();
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+});
+
+test('an intake whose Result fails to render is saved by Try again', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const renderTrace = jest.spyOn(traceCardModule, 'TraceCard').mockImplementation(() => {
+    throw new Error('TraceCard failed on demand');
+  });
+  await launchAndSing();
+  renderTrace.mockRestore();
+
+  await pressButton('Try again');
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: HOME_RANGE })).toBeOnTheScreen();
 });
 
 test('pressing a figure explains it', async () => {
