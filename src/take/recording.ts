@@ -1,10 +1,9 @@
+import { MAX_NOISE_FLOOR_DB } from '../analysis/roomAnalyzer';
 import { getStepSampleCount, SAMPLE_RATE_HZ, type Step } from '../analysis/steps';
 import type { LiveMeter } from './liveReadings';
 import type { CaptureFailure, MicrophoneCapture } from './microphoneCapture';
 import { createStepRecorder, type RecordedSteps, type StepRecorder } from './recordedSteps';
 import type { WavWriter } from './wavWriter';
-
-export const NOISY_ROOM_ABOVE_DB = -45;
 
 export type RecordingFailure = CaptureFailure | 'writeFailed';
 
@@ -75,7 +74,7 @@ export function startRecording(options: RecordingOptions): Recording {
       sampleCount: stepSampleCount,
     });
     const noiseFloorDb = recorded.room?.noiseFloorDb ?? -Infinity;
-    if (steps[stepIndex] === 'silence' && noiseFloorDb > NOISY_ROOM_ABOVE_DB) {
+    if (steps[stepIndex] === 'silence' && noiseFloorDb > MAX_NOISE_FLOOR_DB) {
       status = 'paused';
       capture.stop();
       options.onNoisyRoom(noiseFloorDb);

@@ -1,6 +1,7 @@
 import { Path } from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
+import { MAX_NOISE_FLOOR_DB } from '../../analysis/roomAnalyzer';
 import { ChartCanvas } from '../../charts/ChartCanvas';
 import { joinPaths } from '../../charts/paths';
 import { AppText } from '../../components/AppText';
@@ -9,7 +10,6 @@ import { Row } from '../../components/Row';
 import { intakeText } from '../../i18n/take';
 import { useLiveReading } from '../../model/hooks';
 import { MIN_LEVEL_DB, type LiveReadings } from '../../take/liveReadings';
-import { NOISY_ROOM_ABOVE_DB } from '../../take/recording';
 import { colors, spacing, useLayout } from '../../theme';
 import { useLiveValue } from './useLiveValue';
 
@@ -35,7 +35,7 @@ const LEVEL_STATES = {
 };
 
 function getRoomState({ levelDb }: LiveReadings): LevelState {
-  return levelDb > NOISY_ROOM_ABOVE_DB ? LEVEL_STATES.noisyRoom : LEVEL_STATES.quietRoom;
+  return levelDb > MAX_NOISE_FLOOR_DB ? LEVEL_STATES.noisyRoom : LEVEL_STATES.quietRoom;
 }
 
 function getVoiceState({ levelDb, midi }: LiveReadings): LevelState {
