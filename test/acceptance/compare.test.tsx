@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import type { IntakeDraft, Settings } from '../../src/records/types';
 import { pressButton } from '../support/renderApp';
 import { closeDevices } from '../sync/testDevice';
+import { expectText } from './expectText';
 import {
   buildIntakeOn,
-  expectText,
   getRow,
   openHistory,
   openSignedInHistory,

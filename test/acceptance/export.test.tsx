@@ -6,6 +6,7 @@ import type { PlayTakeOptions } from '../../dev/fakes/takePlayer';
 import { createSampleStep } from '../../dev/voice/sampleTake';
 import { TAKE_PATH } from '../../src/take/takeFiles';
 import { advanceTime, pressButton, type RenderedApp } from '../support/renderApp';
+import { expectText } from './expectText';
 import { launchAndSing } from './takeActions';
 
 const FILE_NAMES = [
@@ -61,10 +62,6 @@ function identifyStep({ bytes }: ExportedFile): string | undefined {
       expected.every((sample, index) => sample === samples[index]),
   );
   return match?.[0];
-}
-
-function expectText(text: string | RegExp) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
 }
 
 test('check 6: Export clips writes three WAV files and names the companion app’s intake', async () => {

@@ -4,10 +4,10 @@ import { buildIntakeDraftWithoutRange } from '../../dev/sampleData/builders';
 import { createSampleHistory } from '../../dev/sampleData/sampleHistory';
 import { pressButton, pressElement, renderApp } from '../support/renderApp';
 import { closeDevices } from '../sync/testDevice';
+import { expectText } from './expectText';
 import {
   buildIntakeOn,
   deleteIntake,
-  expectText,
   getRow,
   listRowDays,
   openHistory,

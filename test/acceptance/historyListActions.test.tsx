@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-import { advanceTime, pressButton, pressElement } from '../support/renderApp';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { pressButton, pressElement } from '../support/renderApp';
 import { closeDevices } from '../sync/testDevice';
+import { mockBackButton } from './backButton';
+import { expectText } from './expectText';
 import {
   buildIntakeOn,
   deleteIntake,
-  expectText,
   getRow,
   listRowDays,
   openHistory,
@@ -117,24 +118,26 @@ describe('selecting', () => {
     expectText('Select one more');
   });
 
-  test("Android's back button leaves the selection, and then History", async () => {
-    const handlers: (() => boolean | null | undefined)[] = [];
-    const spy = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-      handlers.unshift(handler as () => boolean);
-      return { remove: () => handlers.splice(handlers.indexOf(handler as () => boolean), 1) };
-    });
-    async function pressBack() {
-      await act(async () => handlers.some(handler => handler()));
-      await advanceTime();
-    }
+  test('is announced to a screen reader', async () => {
     await openHistory({ intakes });
+
     await selectIntakes(1);
 
-    await pressBack();
-    expect(getRow(1)).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Select one more');
+  });
 
-    await pressBack();
-    expectText('Your progress');
-    spy.mockRestore();
+  describe('on Android', () => {
+    const pressBack = mockBackButton();
+
+    test('the back button leaves the selection, and then History', async () => {
+      await openHistory({ intakes });
+      await selectIntakes(1);
+
+      await pressBack();
+      expect(getRow(1)).toBeOnTheScreen();
+
+      await pressBack();
+      expectText('Your progress');
+    });
   });
 });

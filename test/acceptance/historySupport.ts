@@ -58,10 +58,6 @@ export function listRowDays(): number[] {
     .map(element => parseInt(element.props.children[0], 10));
 }
 
-export function expectText(text: string | RegExp) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
-}
-
 export async function runAccessibilityAction(
   element: ReturnType<typeof getRow>,
   actionName: string,

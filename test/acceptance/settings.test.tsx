@@ -11,6 +11,7 @@ import {
   type RenderedApp,
 } from '../support/renderApp';
 import { enterCode, sendCode } from './accountSteps';
+import { expectText } from './expectText';
 
 const RECORDS = {
   intakes: [buildIntakeDraft(), buildIntakeDraft(), buildIntakeDraft()],
@@ -22,10 +23,6 @@ let app: RenderedApp;
 async function openSettings(options?: RenderAppOptions) {
   app = await renderApp(options);
   await app.openDrawerItem('Settings');
-}
-
-function expectText(text: string | RegExp) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
 }
 
 async function typePitch(text: string) {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createErrorFault, createFakeApi } from '../../dev/fakeApi/createFakeApi';
 import { buildSong } from '../../dev/sampleData/builders';
 import {
@@ -11,6 +12,7 @@ import {
 } from '../support/renderApp';
 import { closeDevices, EMAIL, launchDevice, type TestDevice } from '../sync/testDevice';
 import { enterCode, sendCode } from './accountSteps';
+import { expectText } from './expectText';
 
 const SONG = buildSong({ title: 'Tonight', artist: 'Traditional' });
 
@@ -43,10 +45,6 @@ async function fillForm() {
   await pressButton(/^Original key/);
   await pressRadio('C major');
   await pressButton('Done');
-}
-
-function expectText(text: string | RegExp) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
 }
 
 function expectValue(label: string, value: string) {
@@ -98,6 +96,17 @@ describe('a new song', () => {
       'Type a note, or tap its key.',
       'Type a note, or tap its key.',
     ]);
+  });
+
+  test('announces a missing key to a screen reader', async () => {
+    await typeText('Title', 'Tonight');
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressButton('Save song');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Choose the key that the song is in.',
+    );
   });
 
   test('opens the key picker when the key is the first field to correct', async () => {

@@ -14,6 +14,7 @@ import {
   type RenderAppOptions,
 } from '../support/renderApp';
 import { mockBackButton } from './backButton';
+import { expectText } from './expectText';
 import { launchAndSing } from './takeActions';
 
 const A3_TO_C5 = buildIntakeDraft({
@@ -51,10 +52,6 @@ function listSongTitles(): string[] {
   return screen
     .queryAllByHintText('Opens the song for editing')
     .map(row => row.props.accessibilityLabel.split(',')[0]);
-}
-
-function expectText(text: string | RegExp) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
 }
 
 async function search(query: string) {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { commonText } from '../../i18n/common';
 import { historyText } from '../../i18n/history';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
@@ -12,16 +13,17 @@ export function SelectionFooter(props: { selectedIds: string[]; onCancel(): void
   const { selectedIds, onCancel } = props;
   const navigation = useNavigation();
   const [firstId, secondId] = selectedIds;
+  const hint = historyText.selectionHints[selectedIds.length];
+  useAnnouncement(hint);
   return (
     <>
       <AppText
         variant="label"
         align="center"
-        aria-live="polite"
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.hint}
       >
-        {historyText.selectionHints[selectedIds.length]}
+        {hint}
       </AppText>
       <Row>
         <Button label={commonText.cancel} variant="text" onPress={onCancel} style={styles.cancel} />

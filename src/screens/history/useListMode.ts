@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 import type { Intake } from '../../records/types';
+import { useBackButton } from '../songs/useBackButton';
 
 /** What a press on a row does: open it, select it for Compare, or nothing beside a delete button. */
 export type ListMode = 'browse' | 'select' | 'edit';
@@ -32,18 +31,8 @@ export function useListMode(intakes: Intake[]) {
     );
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (mode === 'browse') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        changeMode('browse');
-        return true;
-      });
-      return () => subscription.remove();
-    }, [mode, changeMode]),
-  );
+  const returnToBrowse = useCallback(() => changeMode('browse'), [changeMode]);
+  useBackButton(mode !== 'browse', returnToBrowse);
 
   // A sync can delete intakes at any time.
   const remainingIds = selectedIds.filter(id => intakes.some(intake => intake.id === id));

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { RowFill } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { spellOutAccidentals } from '../../i18n/format';
 import { songFormText } from '../../i18n/songForm';
 import { useSettings } from '../../model/hooks';
@@ -77,6 +78,7 @@ export function KeyField() {
   const valueText = key ? formatKey(key, accidentals) : songFormText.chooseKey;
   const error = fieldState.error?.message;
   const close = () => setIsOpen(false);
+  useAnnouncement(error);
 
   function open() {
     Keyboard.dismiss();
