@@ -98,7 +98,8 @@ export type MotifName = keyof typeof MOTIFS;
 /** The decorative drawing of an empty or failed state. */
 export function Motif({ name, width }: { name: MotifName; width: number }) {
   const Drawing = MOTIFS[name];
-  const height = useLayout().isShort ? 72 : Math.min(width / 3, 150);
+  const { isShort, isTall } = useLayout();
+  const height = isShort ? 72 : Math.min(width / 2.6, isTall ? 240 : 120);
   return (
     <ChartCanvas width={width} height={height}>
       <Drawing width={width} height={height} />

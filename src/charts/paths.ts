@@ -15,7 +15,7 @@ function formatPoint({ x, y }: Point): string {
 }
 
 /** A path that draws nothing. Skia rejects the empty string. */
-export const EMPTY_PATH = 'M0 0';
+const EMPTY_PATH = 'M0 0';
 
 export function joinPaths(paths: string[]): string {
   return paths.join('') || EMPTY_PATH;

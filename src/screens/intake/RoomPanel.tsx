@@ -13,7 +13,7 @@ import { panelStyles, usePanelContentHeight } from './panelLayout';
 import { useLiveValue } from './useLiveValue';
 
 const TEXT_HEIGHT = 72;
-const MAX_DIAMETER = 240;
+const MAX_DIAMETER_RATIO = 0.62;
 const RING_FRACTIONS = [0.6, 0.8, 1];
 const CORE_FRACTION = 0.4;
 
@@ -33,7 +33,7 @@ function RoomLevel() {
 /** Rings that fill with the room's sound. */
 export function RoomPanel() {
   const height = usePanelContentHeight();
-  const diameter = Math.min(height - TEXT_HEIGHT, MAX_DIAMETER);
+  const diameter = Math.min(height - TEXT_HEIGHT, Math.round(height * MAX_DIAMETER_RATIO));
   const center = { cx: diameter / 2, cy: diameter / 2 };
   const maxRadius = diameter / 2 - 1;
   const levelFraction = useLiveValue(getLevelFraction);

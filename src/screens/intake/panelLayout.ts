@@ -6,7 +6,7 @@ import { spacing, useLayout } from '../../theme';
 const GUIDE_HEIGHT = { regular: 352, short: 270 };
 const LARGE_TEXT_EXTRA_HEIGHT = 90;
 const MIN_PANEL_HEIGHT = 224;
-const MAX_PANEL_HEIGHT = 620;
+const MAX_PANEL_HEIGHT = 800;
 
 /** The height inside the live panel's card. It is the same in every step, so nothing jumps. */
 export function usePanelContentHeight(): number {

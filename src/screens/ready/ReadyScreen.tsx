@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { STEP_DURATION_S, STEPS } from '../../analysis/steps';
+import { Motif } from '../../charts/Motif';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,11 +11,12 @@ import { Screen } from '../../components/Screen';
 import { readyText, stepText } from '../../i18n/take';
 import { useSettings } from '../../model/hooks';
 import type { RootScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { STEP_ICONS } from '../intake/stepIcons';
 
 export function ReadyScreen({ navigation }: RootScreenProps<'Ready'>) {
   const { haptics } = useSettings();
+  const { isTall, cardContentWidth } = useLayout();
 
   function begin() {
     if (navigation.isFocused()) {
@@ -32,7 +34,8 @@ export function ReadyScreen({ navigation }: RootScreenProps<'Ready'>) {
         {readyText.headline}
       </AppText>
       <AppText>{`${readyText.distance} ${haptics ? readyText.hapticCue : readyText.visualCue}`}</AppText>
-      <Card style={styles.steps}>
+      <Card style={[styles.steps, isTall && styles.tallSteps]}>
+        {isTall && <Motif name="trace" width={cardContentWidth} />}
         {STEPS.map(step => (
           <IconRow
             key={step}
@@ -61,5 +64,6 @@ export function ReadyScreen({ navigation }: RootScreenProps<'Ready'>) {
 
 const styles = StyleSheet.create({
   steps: { gap: spacing.card },
+  tallSteps: { gap: spacing.section, paddingVertical: spacing.section },
   caution: { paddingHorizontal: spacing.tight },
 });
