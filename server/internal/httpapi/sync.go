@@ -88,6 +88,11 @@ func (h *Handlers) putRow(c *gin.Context, collection records.Collection, id api.
 	if isStored {
 		h.publishEvent(c, events.RecordsChanged)
 	}
+	if winner.IsLive() {
+		// Content is already JSON, which c.JSON would scan and copy again.
+		c.Data(http.StatusOK, "application/json; charset=utf-8", winner.Content)
+		return
+	}
 	c.JSON(http.StatusOK, encodeRow(winner))
 }
 
