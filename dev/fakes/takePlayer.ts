@@ -100,5 +100,3 @@ export function createTakePlayer(pcmSource: FakePcmSource, host: TakePlayerHost)
 
   return { playSamples, playTake };
 }
-
-export type TakePlayer = ReturnType<typeof createTakePlayer>;

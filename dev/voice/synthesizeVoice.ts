@@ -40,7 +40,7 @@ export interface Voice {
   getSubharmonicDepth(timeS: number): number;
 }
 
-export const DEFAULT_VOICE: Voice = {
+const DEFAULT_VOICE: Voice = {
   seed: 1,
   levelDb: -22,
   vowel: 'a',

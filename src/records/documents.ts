@@ -34,7 +34,7 @@ import type {
   SongContent,
 } from './types';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** The id of the only document in `settings`, `session` and `expiredSession`. */
 export const SINGLETON_ID = 'current';

@@ -9,7 +9,7 @@ export type ApiRow = Schemas['IntakeRow'] | Schemas['SongRow'];
 export type ApiPage = Schemas['IntakePage'] | Schemas['SongPage'];
 
 /** For requests that the singer waits for. */
-export const INTERACTIVE_TIMEOUT_MS = 10_000;
+const INTERACTIVE_TIMEOUT_MS = 10_000;
 /** For rows and archives, which can be large. */
 export const TRANSFER_TIMEOUT_MS = 30_000;
 

@@ -2,7 +2,7 @@ import type { ApiTransport, Unsubscribe } from '../services';
 import type { components } from './api.generated';
 
 /** The last delay repeats. */
-export const RECONNECT_DELAYS_MS = [1_000, 5_000, 30_000, 120_000];
+const RECONNECT_DELAYS_MS = [1_000, 5_000, 30_000, 120_000];
 
 /** Only a connection that lasts this long restarts the delays, so a flapping one backs off too. */
 const STABLE_CONNECTION_MS = 60_000;

@@ -6,11 +6,11 @@ import {
   countRequests,
   EMAIL,
   enterCode,
-  expectText,
   openEmailStep,
   sendCode,
   setConnected,
 } from './accountSteps';
+import { expectText } from './expectText';
 
 let app: RenderedApp;
 

@@ -34,7 +34,3 @@ export async function setConnected(app: RenderedApp, isConnected: boolean) {
 export function countRequests(app: RenderedApp, path: string): number {
   return app.api.requests.filter(request => request.path === path).length;
 }
-
-export function expectText(text: string | RegExp) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
-}

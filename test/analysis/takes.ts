@@ -75,7 +75,7 @@ export function addToSounds(sounds: Sounds, addition: Signal, startS = 0): Sound
   return mapSounds(sounds, sound => mixSignals(sound, addition, startS));
 }
 
-export function recordSounds(sounds: Sounds, roomNoiseDb = QUIET_ROOM_DB): StepSamples {
+function recordSounds(sounds: Sounds, roomNoiseDb = QUIET_ROOM_DB): StepSamples {
   const entries = STEPS.map((step, stepIndex) => {
     const room = createNoise(STEP_DURATION_S[step], roomNoiseDb, 1000 + stepIndex);
     const sound = sounds[step];

@@ -1,26 +1,18 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { buildIntakeDraft, buildSong } from '../../dev/sampleData/builders';
+import { signIn } from '../support/browser/accountActions';
+import { recordTake } from '../support/browser/intakeActions';
 import { expect, test, type AppDriver } from '../support/playwright';
 import type { TestServer } from '../support/testServer';
 
-function pressButton({ page }: AppDriver, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function signIn(app: AppDriver, server: TestServer, email: string) {
-  await app.openDrawerItem('Account');
-  await pressButton(app, 'Sign in with email');
-  await app.page.getByLabel('Email address').fill(email);
-  await pressButton(app, 'Send code');
-  await app.page.getByLabel('Six-digit code').fill(await server.readCode(email));
-  await expect(app.page.getByText('Up to date')).toBeVisible();
+async function signInAndSync(app: AppDriver, email: string, server: TestServer) {
+  await signIn(app, email, server);
+  await app.expectText('Up to date');
 }
 
 async function saveFirstIntake(app: AppDriver) {
-  await pressButton(app, 'Start');
-  await pressButton(app, 'Begin');
-  await app.playTake();
-  await pressButton(app, 'Save');
+  await recordTake(app);
+  await app.pressButton('Save');
   await expect(app.page.getByRole('button', { name: 'Start intake' })).toBeVisible();
 }
 
@@ -39,7 +31,7 @@ test('an intake saved on one device appears on the other with no tap', async ({
 }) => {
   const [phone, tablet] = [await openApp({ server }), await openApp({ server })];
   for (const app of [phone, tablet]) {
-    await signIn(app, server, 'singer@example.com');
+    await signInAndSync(app, 'singer@example.com', server);
     await app.openDrawerItem('Home');
     await expect(app.page.getByText('No intakes yet')).toBeVisible();
   }
@@ -58,7 +50,7 @@ test("check 10: an intake saved offline reaches the database with only the data 
 }) => {
   const email = 'offline.singer@example.com';
   const app = await openApp({ server });
-  await signIn(app, server, email);
+  await signInAndSync(app, email, server);
   await app.setFaults({ offline: true });
   await app.openDrawerItem('Home');
   await saveFirstIntake(app);
@@ -76,13 +68,13 @@ test('check 11: Delete all empties the device and the database', async ({ openAp
   const email = 'deleting.singer@example.com';
   const intakes = [buildIntakeDraft(), buildIntakeDraft(), buildIntakeDraft()];
   const app = await openApp({ server, intakes, songs: [buildSong()] });
-  await signIn(app, server, email);
+  await signInAndSync(app, email, server);
   expect((await queryContents(server, email)).filter(Boolean)).toHaveLength(4);
 
   await app.openDrawerItem('Settings');
-  await pressButton(app, 'Delete all records');
+  await app.pressButton('Delete all records');
   await app.page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await pressButton(app, 'Delete all');
+  await app.pressButton('Delete all');
 
   await expect(app.page.getByText('0 intakes · 0 songs')).toBeVisible();
   await expect.poll(() => queryContents(server, email)).toEqual([null, null, null, null]);
@@ -90,9 +82,9 @@ test('check 11: Delete all empties the device and the database', async ({ openAp
 
 test("Download my data shares the server's archive", async ({ openApp, server }) => {
   const app = await openApp({ server, songs: [buildSong({ title: 'Danny Boy' })] });
-  await signIn(app, server, 'other.singer@example.com');
+  await signInAndSync(app, 'other.singer@example.com', server);
 
-  await pressButton(app, 'Download my data');
+  await app.pressButton('Download my data');
 
   await expect.poll(() => app.readSharedFiles()).toHaveLength(1);
   const [archive] = await app.readSharedFiles();

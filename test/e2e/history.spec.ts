@@ -2,7 +2,12 @@ import type { Locator } from '@playwright/test';
 import { createSampleHistory } from '../../dev/sampleData/sampleHistory';
 import { formatNote } from '../../src/music/notes';
 import { expect, test } from '../support/playwright';
-import { dragAcrossChart, getIntakeRows, swipeRowLeft, touchChart } from './historyActions';
+import {
+  dragAcrossChart,
+  getIntakeRows,
+  swipeRowLeft,
+  touchChart,
+} from '../support/browser/historyActions';
 
 const intakes = createSampleHistory(8);
 const now = '2025-05-03T18:00:00.000Z';

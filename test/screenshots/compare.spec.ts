@@ -1,7 +1,8 @@
 import { buildIntakeDraft, buildIntakeDraftWithoutRange } from '../../dev/sampleData/builders';
 import { createSampleHistory } from '../../dev/sampleData/sampleHistory';
 import type { IntakeDraft } from '../../src/records/types';
-import { compareNewestIntakes, signIn } from '../e2e/historyActions';
+import { signIn } from '../support/browser/accountActions';
+import { compareNewestIntakes } from '../support/browser/historyActions';
 import { expect, test } from '../support/playwright';
 
 const now = '2025-05-03T18:00:00.000Z';

@@ -4,18 +4,10 @@ import { expect, test, type AppDriver } from '../support/playwright';
 
 const NOW = '2026-05-03T18:40:00Z';
 
-function pressButton({ page }: AppDriver, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function expectText({ page }: AppDriver, text: string) {
-  return expect(page.getByText(text, { exact: true }).last()).toBeVisible();
-}
-
 async function openExport(app: AppDriver, take?: PlayTakeOptions) {
   await recordTake(app, take);
-  await pressButton(app, 'Export clips');
-  await expectText(app, 'Where they go');
+  await app.pressButton('Export clips');
+  await app.expectText('Where they go');
 }
 
 test('Export', async ({ openApp }) => {
@@ -28,13 +20,13 @@ test('Export', async ({ openApp }) => {
   await app.evaluate(({ services }) => {
     services.fileExporter.shareOutcome = 'unknown';
   });
-  await pressButton(app, 'Share');
-  await expectText(app, 'Check that the clips arrived');
+  await app.pressButton('Share');
+  await app.expectText('Check that the clips arrived');
   await app.captureScreen('export-share-unknown');
   await app.expectAccessible();
 
-  await pressButton(app, 'Save to folder');
-  await expectText(app, 'Clips saved');
+  await app.pressButton('Save to folder');
+  await app.expectText('Clips saved');
   await app.captureFullScreen('export-finished');
   await app.expectAccessible();
 });
@@ -46,17 +38,17 @@ test('Export, with an invalid step', async ({ openApp }) => {
   await app.expectAccessible();
 
   await app.setFaults({ exportFailure: true });
-  await pressButton(app, 'Save to folder');
-  await expectText(app, 'Saving did not finish');
+  await app.pressButton('Save to folder');
+  await app.expectText('Saving did not finish');
   await app.captureScreen('export-failed');
   await expect(app.page.getByText('Saving did not finish')).toBeHidden();
 
   await app.evaluate(({ services }) => services.fileExporter.suspend('save'));
-  await pressButton(app, 'Save to folder');
+  await app.pressButton('Save to folder');
   await app.captureScreen('export-running');
 
-  await pressButton(app, 'Back');
-  await pressButton(app, 'Export clips');
+  await app.pressButton('Back');
+  await app.pressButton('Export clips');
   await app.setFaults({});
   await expect(app.page.getByRole('heading', { name: 'Audio not kept' })).toBeVisible();
   await expect(app.page.getByText('Clips saved')).toBeHidden();

@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
 import { createErrorFault } from '../../dev/fakeApi/createFakeApi';
 import { buildIntakeDraft, buildIntakeDraftWithoutRange } from '../../dev/sampleData/builders';
 import { createSampleHistory } from '../../dev/sampleData/sampleHistory';
-import { getIntakeRows, signIn, swipeRowLeft, touchChart } from '../e2e/historyActions';
+import { signIn } from '../support/browser/accountActions';
+import { getIntakeRows, swipeRowLeft, touchChart } from '../support/browser/historyActions';
 import { expect, test, type AppDriver } from '../support/playwright';
 
 const now = '2025-05-03T18:00:00.000Z';
@@ -36,10 +36,6 @@ function createVariedHistory() {
 async function capture(app: AppDriver, name: string) {
   await app.captureScreen(name);
   await app.expectAccessible();
-}
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('empty', async ({ openApp, page }) => {
@@ -77,7 +73,7 @@ test('charts and filter', async ({ openApp, page }) => {
 test('selecting', async ({ openApp, page }) => {
   const app = await openApp({ intakes: createSampleHistory(8), now });
   await app.openDrawerItem('History');
-  await clickButton(page, 'Compare');
+  await app.pressButton('Compare');
   await expect(page.getByText('Select two intakes')).toBeVisible();
   await capture(app, 'history-selecting');
   await page.getByRole('checkbox').nth(0).click();
@@ -91,13 +87,13 @@ test('deleting', async ({ openApp, page }) => {
   await app.openDrawerItem('History');
   await swipeRowLeft(getIntakeRows(page).nth(1));
   await capture(app, 'history-swiped');
-  await clickButton(page, 'Edit the list');
+  await app.pressButton('Edit the list');
   await capture(app, 'history-editing');
-  await clickButton(page, 'Delete the intake of Today, 17:40');
+  await app.pressButton('Delete the intake of Today, 17:40');
   await expect(page.getByText('Delete this intake?')).toBeVisible();
   await capture(app, 'history-delete');
   await app.setFaults({ storageFailure: true });
-  await clickButton(page, 'Delete');
+  await app.pressButton('Delete');
   await expect(page.getByText('The intake was not deleted')).toBeVisible();
   await capture(app, 'history-delete-failed');
 });

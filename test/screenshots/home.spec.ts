@@ -10,7 +10,11 @@ test('home without intakes', async ({ openApp, page }) => {
 });
 
 test('home with a history, and the drawer', async ({ openApp, page }) => {
-  const app = await openApp({ intakes: createSampleHistory(8), songs: createSampleSongs(4), now: '2025-05-03T19:00:00Z' });
+  const app = await openApp({
+    intakes: createSampleHistory(8),
+    songs: createSampleSongs(4),
+    now: '2025-05-03T19:00:00Z',
+  });
   await app.captureScreen('home');
   await page.getByRole('button', { name: 'Open menu' }).click();
   await expect(page.getByRole('button', { name: 'Settings' })).toBeInViewport();

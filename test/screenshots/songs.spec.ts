@@ -5,6 +5,7 @@ import {
 } from '../../dev/sampleData/builders';
 import { createSampleHistory } from '../../dev/sampleData/sampleHistory';
 import type { RowFields } from '../../src/records/types';
+import { signIn } from '../support/browser/accountActions';
 import { expect, test, type AppDriver } from '../support/playwright';
 
 const now = '2025-05-03T19:00:00.000Z';
@@ -37,10 +38,6 @@ const UNUSUAL_SONGS = [
   createSong('Vocalise', null, 'C major', [36, 96]),
 ];
 
-function clickButton({ page }: AppDriver, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function clickRadio({ page }: AppDriver, name: string) {
   return page.getByRole('radio', { name, exact: true }).click();
 }
@@ -56,7 +53,7 @@ test('no songs and no intake', async ({ openApp }) => {
   await app.openDrawerItem('Songs');
   await capture(app, 'songs-empty', 'Add a song you sing');
 
-  await clickButton(app, 'See suggestions');
+  await app.pressButton('See suggestions');
   await capture(app, 'songs-suggestions-no-intake', 'No range yet');
 });
 
@@ -76,11 +73,11 @@ test('the list, search and the intake picker', async ({ openApp, page }) => {
   await capture(app, 'songs', 'Silent Night');
   await app.captureFullScreen('songs-full');
 
-  await clickButton(app, 'Change intake');
+  await app.pressButton('Change intake');
   await capture(app, 'songs-intake-picker', 'Choose an intake');
 
-  await clickButton(app, 'Cancel');
-  await clickButton(app, 'Search songs');
+  await app.pressButton('Cancel');
+  await app.pressButton('Search songs');
   await page.getByPlaceholder('Title or artist').fill('night');
   await capture(app, 'songs-search', 'Silent Night');
 
@@ -92,11 +89,11 @@ test('suggestions', async ({ openApp }) => {
   const app = await openApp({ intakes: [INTAKE], now });
   await app.openDrawerItem('Songs');
   await clickRadio(app, 'Suggestions');
-  await clickButton(app, 'Add Twinkle, Twinkle, Little Star');
+  await app.pressButton('Add Twinkle, Twinkle, Little Star');
   await capture(app, 'songs-suggestions', 'Added');
 
   await app.setFaults({ storageFailure: true });
-  await clickButton(app, 'Add Oh! Susanna');
+  await app.pressButton('Add Oh! Susanna');
   await capture(app, 'songs-add-failed', 'That could not be saved');
 });
 
@@ -140,8 +137,8 @@ for (const [name, olderIntakes] of [
   test(`a result without a range: ${name}`, async ({ openApp }) => {
     const intakes = [buildIntakeDraftWithoutRange({ createdAt: now }), ...olderIntakes];
     const app = await openApp({ intakes, now });
-    await clickButton(app, /Open the latest result/);
-    await clickButton(app, 'Find songs');
+    await app.pressButton(/Open the latest result/);
+    await app.pressButton('Find songs');
     await capture(app, name, 'No range this time');
   });
 }
@@ -157,19 +154,11 @@ test('a song that the server refused, and one that another device deletes', asyn
       { route: 'PUT /songs', count: 1 },
     ),
   );
-  await app.openDrawerItem('Account');
-  await clickButton(app, 'Sign in with email');
-  await page.getByLabel('Email address').fill('singer@example.com');
-  await clickButton(app, 'Send code');
-  await expect(page.getByLabel('Six-digit code')).toBeVisible();
-  const code = await app.evaluate(({ fakeApi }) => fakeApi.server.getLastCode());
-  await page.getByLabel('Six-digit code').fill(code);
-  await expect(page.getByText('You’re signed in')).toBeVisible();
-  await expect(page.getByText('You’re signed in')).toBeHidden();
+  await signIn(app, 'singer@example.com');
   await app.openDrawerItem('Songs');
   await capture(app, 'songs-not-synced', 'The server refused this song');
 
-  await clickButton(app, /^(?!.*Not synced).* major, /);
+  await app.pressButton(/^(?!.*Not synced).* major, /);
   await expect(page.getByLabel('Title')).toBeVisible();
   await app.evaluate(({ fakeApi }) => {
     const upload = fakeApi.requests.filter(({ path }) => path.startsWith('/songs/')).at(-1)!;
@@ -187,23 +176,23 @@ test('a song that the server refused, and one that another device deletes', asyn
 test('a new song', async ({ openApp, page }) => {
   const app = await openApp();
   await app.openDrawerItem('Songs');
-  await clickButton(app, 'New song');
+  await app.pressButton('New song');
   await capture(app, 'song-form', 'Save song');
 
   await page.getByLabel('Artist (optional)').fill('Traditional '.repeat(8));
   await page.getByLabel('Lowest note').fill('H3');
   await page.getByLabel('Highest note').fill('Cx5');
-  await clickButton(app, 'Save song');
+  await app.pressButton('Save song');
   await expect(page.getByText('Enter the song’s title.')).toBeVisible();
   await app.captureFullScreen('song-form-errors');
   await app.expectAccessible();
 
-  await clickButton(app, /^Original key/);
+  await app.pressButton(/^Original key/);
   await clickRadio(app, 'B flat major');
   await capture(app, 'song-form-key', 'Done');
 
-  await clickButton(app, 'Done');
-  await clickButton(app, 'Back');
+  await app.pressButton('Done');
+  await app.pressButton('Back');
   await capture(app, 'song-form-discard', 'Discard your changes?');
 });
 
@@ -211,17 +200,17 @@ test('editing a song', async ({ openApp, page }) => {
   const songs = [{ ...UNUSUAL_SONGS[0], melodyLowMidi: 61, melodyHighMidi: 76 }];
   const app = await openApp({ intakes: [INTAKE], songs, now });
   await app.openDrawerItem('Songs');
-  await clickButton(app, /^The Ballad/);
+  await app.pressButton(/^The Ballad/);
   await expect(page.getByText('Spans 15 semitones')).toBeVisible();
   await app.captureFullScreen('song-form-edit');
   await app.expectAccessible();
 
-  await clickButton(app, 'Delete song');
+  await app.pressButton('Delete song');
   await capture(app, 'song-form-delete', 'Delete this song?');
 
-  await clickButton(app, 'Cancel');
+  await app.pressButton('Cancel');
   await app.setFaults({ storageFailure: true });
   await page.getByLabel('Highest note').fill('f5');
-  await clickButton(app, 'Save song');
+  await app.pressButton('Save song');
   await capture(app, 'song-form-save-failed', 'The song could not be saved');
 });

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { Intake } from '../../records/types';
-import { useBackButton } from '../songs/useBackButton';
+import { useBackButton } from '../../navigation/useBackButton';
 
 /** What a press on a row does: open it, select it for Compare, or nothing beside a delete button. */
 export type ListMode = 'browse' | 'select' | 'edit';

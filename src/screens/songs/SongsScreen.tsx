@@ -25,7 +25,7 @@ import { SongRow } from './SongRow';
 import { createSongMatcher } from './songSearch';
 import { SongsToolbar, type SongsTab } from './SongsToolbar';
 import { SuggestionRow } from './SuggestionRow';
-import { useBackButton } from './useBackButton';
+import { useBackButton } from '../../navigation/useBackButton';
 import { useIntakeChoice } from './useIntakeChoice';
 import { useSongItems, type SongItem } from './useSongItems';
 

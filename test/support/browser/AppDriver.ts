@@ -61,10 +61,19 @@ export class AppDriver {
     return this.evaluate(({ services }) => services.fileExporter.sharedFiles);
   }
 
+  /** A string must be the button's whole accessible name. */
+  pressButton(name: string | RegExp): Promise<void> {
+    return this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Waits until a visible element contains `text`. */
+  expectText(text: string): Promise<void> {
+    return expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+
   async openDrawerItem(name: string): Promise<void> {
-    await this.page.getByRole('button', { name: commonText.openMenu }).click();
-    const item = this.page.getByRole('button', { name, exact: true });
-    await item.click();
+    await this.pressButton(commonText.openMenu);
+    await this.pressButton(name);
   }
 
   /** Writes build/screenshots/<size>/<name>.png once the screen is still. */

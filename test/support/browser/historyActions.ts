@@ -1,5 +1,4 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, type AppDriver } from '../support/playwright';
 
 const SWIPE_DISTANCE = 140;
 const DRAG_STEP_COUNT = 10;
@@ -46,18 +45,4 @@ export async function compareNewestIntakes(page: Page): Promise<void> {
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(1).click();
   await page.getByRole('button', { name: 'Compare the two selected intakes' }).click();
-}
-
-/** Signs in to the fake API through the Account screen, and waits until its toast is gone. */
-export async function signIn(app: AppDriver, email = 'singer@example.com'): Promise<void> {
-  const { page } = app;
-  await app.openDrawerItem('Account');
-  await page.getByRole('button', { name: 'Sign in with email' }).click();
-  await page.getByLabel('Email address').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(page.getByLabel('Six-digit code')).toBeVisible();
-  const code = await app.evaluate(({ fakeApi }) => fakeApi.server.getLastCode());
-  await page.getByLabel('Six-digit code').fill(code);
-  await expect(page.getByText('You’re signed in')).toBeVisible();
-  await expect(page.getByText('You’re signed in')).toBeHidden();
 }
