@@ -22,6 +22,30 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+/** Scrolls to its end when its content grows, which is where a field's error appears. */
+function DialogScrollView({ children }: { children: ReactNode }) {
+  const scrollView = useRef<ScrollView>(null);
+  const contentHeight = useRef(0);
+
+  function revealGrowth(_width: number, height: number) {
+    if (contentHeight.current > 0 && height > contentHeight.current) {
+      scrollView.current?.scrollToEnd();
+    }
+    contentHeight.current = height;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onContentSizeChange={revealGrowth}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function Dialog({
   isVisible,
   title,
@@ -70,9 +94,7 @@ export function Dialog({
           ]}
         >
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {content}
-            </ScrollView>
+            <DialogScrollView>{content}</DialogScrollView>
           ) : (
             <View style={[styles.content, styles.shrinking]}>{content}</View>
           )}

@@ -4,6 +4,8 @@ export const colors = {
   cardTopBorder: 'rgba(255,240,220,0.14)',
   tile: '#0f0d0a',
   dialog: '#1e1a15',
+  /** Lighter than any card, over which it floats. */
+  toast: '#3a3026',
   scrim: 'rgba(0,0,0,0.62)',
   /** The colour at the bottom of the backdrop. */
   background: '#12100d',
