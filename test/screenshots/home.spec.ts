@@ -42,6 +42,8 @@ test('home with a damaged record', async ({ openApp, page }) => {
 test('the error screens', async ({ openApp, page, errorWatcher }) => {
   errorWatcher.allowError(/clock failed on demand/);
   const app = await openApp({ intakes: [buildIntakeDraft()] });
+  // Waits until Home takes touches, by when it has subscribed to the app's state.
+  await page.getByRole('button', { name: 'Start intake' }).hover();
   await app.evaluate(({ services }) => {
     services.keyValueStore.failOnce('readAll');
     services.clock.now = () => {
