@@ -1,10 +1,10 @@
-import { SAMPLE_RATE_HZ, STEP_DURATION_S, STEPS } from '../../src/analysis/steps';
+import { SAMPLE_RATE_HZ, getTotalDurationS, STEPS } from '../../src/analysis/steps';
 import { roundToDecimals } from '../../src/analysis/statistics';
 import type { Measurements } from '../../src/analysis/summaryTypes';
 import { readWav } from '../wav/readWav';
 import { measureTake, trackClipPitch, type PitchFrame } from './analyzeRecording';
 
-const TAKE_DURATION_S = STEPS.reduce((sum, step) => sum + STEP_DURATION_S[step], 0);
+const TAKE_DURATION_S = getTotalDurationS(STEPS);
 /** A longer take loses its end, and a shorter one has a shorter phrase. */
 const DURATION_TOLERANCE_S = 2;
 

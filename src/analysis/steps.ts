@@ -18,3 +18,7 @@ export const STEP_DURATION_S: Record<Step, number> = {
 export function getStepSampleCount(step: Step): number {
   return STEP_DURATION_S[step] * SAMPLE_RATE_HZ;
 }
+
+export function getTotalDurationS(steps: readonly Step[]): number {
+  return steps.reduce((sum, step) => sum + STEP_DURATION_S[step], 0);
+}

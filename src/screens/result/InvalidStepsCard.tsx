@@ -1,4 +1,4 @@
-import { STEP_DURATION_S, SUNG_STEPS } from '../../analysis/steps';
+import { getTotalDurationS, SUNG_STEPS } from '../../analysis/steps';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -42,7 +42,7 @@ export function PartlyValidCard({
   if (retrySteps.length === 0) {
     return null;
   }
-  const retryDurationS = retrySteps.reduce((sum, step) => sum + STEP_DURATION_S[step], 0);
+  const retryDurationS = getTotalDurationS(retrySteps);
   return (
     <Notice icon="triangle-alert" tone="warning" title={resultText.partlyValidTitle}>
       <InvalidSteps invalidReasons={result.invalidReasons} />

@@ -1,6 +1,11 @@
 import { Circle } from '@shopify/react-native-skia';
 import { View } from 'react-native';
-import { STEP_DURATION_S, SUNG_STEPS, type SungStep } from '../../analysis/steps';
+import {
+  getTotalDurationS,
+  STEP_DURATION_S,
+  SUNG_STEPS,
+  type SungStep,
+} from '../../analysis/steps';
 import type { PitchTrace } from '../../analysis/summaryTypes';
 import { AXIS_GUTTER, HorizontalAxisLabels, VerticalAxisLabels } from '../../charts/AxisLabels';
 import { ChartCanvas } from '../../charts/ChartCanvas';
@@ -20,12 +25,8 @@ import { colors, useLayout } from '../../theme';
 const HEIGHT = 140;
 const MARKER_RADIUS = 5;
 
-function sumDurations(steps: readonly SungStep[]): number {
-  return steps.reduce((sum, step) => sum + STEP_DURATION_S[step], 0);
-}
-
 function getStepStartS(step: SungStep): number {
-  return sumDurations(SUNG_STEPS.slice(0, SUNG_STEPS.indexOf(step)));
+  return getTotalDurationS(SUNG_STEPS.slice(0, SUNG_STEPS.indexOf(step)));
 }
 
 /** The pitch of the whole take. It renders nothing when no pitch was heard. */
@@ -41,7 +42,7 @@ export function TraceCard({ trace: { runs, extremes } }: { trace: PitchTrace }) 
     { lowMidi: Math.min(...pitches), highMidi: Math.max(...pitches) },
     HEIGHT,
   );
-  const scaleTime = createScale([0, sumDurations(SUNG_STEPS)], [AXIS_GUTTER, width - 2]);
+  const scaleTime = createScale([0, getTotalDurationS(SUNG_STEPS)], [AXIS_GUTTER, width - 2]);
   const getX = (step: SungStep, timeS: number) => scaleTime(getStepStartS(step) + timeS);
   const lines = SUNG_STEPS.flatMap(step =>
     runs[step].map(run =>
